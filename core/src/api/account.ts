@@ -1,0 +1,21 @@
+import * as z from "zod";
+import type { Endpoint } from "./endpoint.ts";
+import { memberSchema } from "./members.ts";
+import { workplaceSchema } from "./workplaces.ts";
+
+const membershipSchema = memberSchema.extend({ workplace: workplaceSchema });
+export type Membership = z.infer<typeof membershipSchema>;
+
+const accountSchema = z.object({ email: z.string(), memberships: z.array(membershipSchema) });
+export type Account = z.infer<typeof accountSchema>;
+
+export const accountApi = {
+  get: {
+    method: "GET",
+    url: "/account",
+    schema: {
+      summary: "The caller's address and workplaces, oldest first",
+      response: { 200: accountSchema },
+    },
+  },
+} satisfies Record<string, Endpoint>;

@@ -1,0 +1,49 @@
+import * as z from "zod";
+import { inviteCodeSchema, nameSchema } from "../typed-input.ts";
+import { idParams, idSchema, instantSchema, type Endpoint } from "./endpoint.ts";
+
+export const memberSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  role: z.enum(["manager", "employee"]),
+  status: z.enum(["invited", "active", "removed"]),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+const inviteSchema = z.object({ code: z.string(), expiresAt: instantSchema });
+export type Invite = z.infer<typeof inviteSchema>;
+
+/** A member as a manager sees them. `invite` is null once it is used or has expired. */
+const staffMemberSchema = memberSchema.extend({ invite: inviteSchema.nullable() });
+export type StaffMember = z.infer<typeof staffMemberSchema>;
+
+export const membersApi = {
+  list: {
+    method: "GET",
+    url: "/workplaces/:id/members",
+    schema: {
+      summary: "List the staff by name",
+      params: idParams,
+      response: { 200: z.array(staffMemberSchema) },
+    },
+  },
+  invite: {
+    method: "POST",
+    url: "/workplaces/:id/members",
+    schema: {
+      summary: "Add an employee and make their invite code",
+      params: idParams,
+      body: z.object({ displayName: nameSchema }),
+      response: { 200: staffMemberSchema.extend({ invite: inviteSchema }) },
+    },
+  },
+  acceptInvite: {
+    method: "POST",
+    url: "/invites/accept",
+    schema: {
+      summary: "Join a workplace with an invite code",
+      body: z.object({ code: inviteCodeSchema }),
+      response: { 200: z.object({ workplaceId: idSchema }) },
+    },
+  },
+} satisfies Record<string, Endpoint>;

@@ -1,0 +1,68 @@
+/** Every way the server says no. Codes are stable: installed apps translate them. */
+export const REFUSALS = {
+  invalid_input: { status: 400, message: "The request is malformed." },
+  body_too_large: { status: 413, message: "The request is over 16 KB." },
+  too_many_requests: { status: 429, message: "Too many requests. Wait a little and try again." },
+  signed_out: { status: 401, message: "Sign in first." },
+  not_allowed: { status: 403, message: "Your role does not allow this." },
+  not_found: { status: 404, message: "Not found." },
+
+  email_invalid: { status: 400, message: "This is not an e-mail address." },
+  code_malformed: { status: 400, message: "A sign-in code has 6 digits." },
+  code_invalid: { status: 400, message: "Code invalid or expired" },
+  too_many_codes: { status: 429, message: "Too many codes were sent. Try again in an hour." },
+  too_many_tries: { status: 429, message: "Too many wrong codes. Try again later." },
+
+  name_required: { status: 400, message: "A name is required." },
+  name_too_long: { status: 400, message: "A name has at most 80 characters." },
+  location_invalid: { status: 400, message: "This is not a point on the map." },
+  month_invalid: { status: 400, message: "A month is written like 2026-10." },
+  time_invalid: { status: 400, message: "A time is written like 2026-10-05T08:00:00+03:00." },
+
+  invite_malformed: { status: 400, message: "An invite code has 6 letters and digits." },
+  invite_invalid: { status: 400, message: "This invite code is wrong, used or expired." },
+  already_member: { status: 409, message: "You already belong to this workplace." },
+
+  uid_invalid: { status: 400, message: "A tag's UID is 4 to 10 bytes in hex." },
+  tag_unsuitable: { status: 400, message: "This tag has no steady UID. Use NTAG213 or NTAG215." },
+  tag_duplicate: { status: 409, message: "This tag is already registered." },
+
+  tag_unknown: { status: 422, message: "This tag isn't registered to your workplace." },
+  tag_switched_off: { status: 422, message: "This tag is switched off." },
+  member_removed: { status: 403, message: "You are no longer on this workplace's staff." },
+  scan_does_not_fit: { status: 409, message: "This scan does not fit your recorded shifts." },
+
+  end_not_after_start: { status: 422, message: "A shift must end after it starts." },
+  time_in_future: { status: 422, message: "This time is in the future." },
+  shift_too_long: { status: 422, message: "A shift lasts at most 24 hours." },
+  shift_overlaps: { status: 409, message: "These times overlap another shift." },
+} as const;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export function isRefusalCode(code: string): code is RefusalCode {
+  return Object.hasOwn(REFUSALS, code);
+}
+
+export interface RefusalDetails {
+  /** The input that caused it, so that a form can show the message beside that field. */
+  field?: string;
+  otherShift?: { id: string; startAt: Date; endAt: Date | null };
+}
+
+/** Thrown on the server to refuse a request, and on the phone when that reply arrives. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly details: RefusalDetails;
+
+  constructor(code: RefusalCode, details: RefusalDetails = {}) {
+    super(REFUSALS[code].message);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** A schema's error message is a refusal code, so one rule serves the form and the server. */
+export function refusedAs(code: RefusalCode): { error: RefusalCode } {
+  return { error: code };
+}

@@ -1,0 +1,101 @@
+import type { HeldReason, Intent } from "./api/scans.ts";
+import type { ShiftStatus } from "./api/shifts.ts";
+import { isLate } from "./scan-time.ts";
+import { checkShiftTimes, type RecordedTimes } from "./shift-times.ts";
+import { DAY_MS, dropSeconds, HOUR_MS, MINUTE_MS, msBetween } from "./time.ts";
+
+export const DEBOUNCE_MS = MINUTE_MS;
+export const MAX_SCAN_AGE_MS = DAY_MS;
+export const DOUBTFUL_AFTER_START_MS = 12 * HOUR_MS;
+const DOUBTFUL_AFTER_LEAVING_MS = HOUR_MS;
+
+export interface TimedScan {
+  intent: Intent;
+  scannedAt: Date;
+}
+
+export interface KnownShift extends RecordedTimes {
+  status: ShiftStatus;
+  leftAreaAt: Date | null;
+}
+
+/** What is known of the scanned tag, and of the user as a member of that tag's workplace. */
+export interface ScanFacts {
+  tagActive: boolean;
+  memberRemoved: boolean;
+  /** When the member's last scan that clocked in or out was made. */
+  lastClockedAt: Date | null;
+  /** At least those within a minute of this scan. */
+  heldScans: TimedScan[];
+  /** The open shift and all after it; with none open, the latest one. Never a voided one. */
+  recentShifts: KnownShift[];
+}
+
+type Effect =
+  | { outcome: "clocked_in"; startAt: Date; forgottenShift: KnownShift | null }
+  | { outcome: "clocked_out"; endAt: Date; shift: KnownShift };
+
+export type ScanDecision =
+  | Effect
+  | { outcome: "ignored" }
+  | { outcome: "held"; reason: HeldReason }
+  | { outcome: "refused"; code: "tag_unknown" | "tag_switched_off" | "member_removed" };
+
+/**
+ * The scan table of docs/rules.md: the first row that fits decides. The server decides with it and
+ * the phone predicts with it. `facts` is null when the tag is in none of the user's workplaces.
+ */
+export function decideScan(scan: TimedScan, facts: ScanFacts | null, now: Date): ScanDecision {
+  if (!facts) return { outcome: "refused", code: "tag_unknown" };
+
+  if (facts.memberRemoved || !facts.tagActive) {
+    const code = facts.memberRemoved ? "member_removed" : "tag_switched_off";
+    // A late scan may have been made while it was still allowed.
+    return isLate(scan.scannedAt, now) ? held(code) : { outcome: "refused", code };
+  }
+  if (isDoubleTap(scan, facts)) return { outcome: "ignored" };
+  if (msBetween(scan.scannedAt, now) > MAX_SCAN_AGE_MS) return held("too_old");
+
+  const effect = effectOf(scan, facts.recentShifts);
+  if (effect.outcome === "clocked_in" && scan.intent === "out") return held("not_on_shift");
+  if (effect.outcome === "clocked_out" && scan.intent === "in") return held("already_on_shift");
+  if (!fits(effect, scan, facts.recentShifts)) return held("times_conflict");
+  return effect;
+}
+
+/** Whether an open shift has more likely been forgotten than worked all this time. */
+export function isDoubtful(shift: Pick<KnownShift, "startAt" | "leftAreaAt">, at: Date): boolean {
+  if (msBetween(shift.startAt, at) >= DOUBTFUL_AFTER_START_MS) return true;
+  return shift.leftAreaAt !== null && msBetween(shift.leftAreaAt, at) >= DOUBTFUL_AFTER_LEAVING_MS;
+}
+
+function held(reason: HeldReason): ScanDecision {
+  return { outcome: "held", reason };
+}
+
+function isDoubleTap(scan: TimedScan, { lastClockedAt, heldScans }: ScanFacts): boolean {
+  const isClose = (other: Date): boolean =>
+    Math.abs(msBetween(other, scan.scannedAt)) < DEBOUNCE_MS;
+  if (lastClockedAt && isClose(lastClockedAt)) return true;
+  return heldScans.some((other) => other.intent === scan.intent && isClose(other.scannedAt));
+}
+
+function effectOf({ intent, scannedAt }: TimedScan, shifts: KnownShift[]): Effect {
+  const minute = dropSeconds(scannedAt);
+  const open = shifts.find((shift) => shift.status === "open");
+  if (!open) return { outcome: "clocked_in", startAt: minute, forgottenShift: null };
+  if (intent === "in" && isDoubtful(open, scannedAt)) {
+    return { outcome: "clocked_in", startAt: minute, forgottenShift: open };
+  }
+  return { outcome: "clocked_out", endAt: minute, shift: open };
+}
+
+function fits(effect: Effect, { scannedAt }: TimedScan, shifts: KnownShift[]): boolean {
+  if (shifts.some((shift) => scannedAt < shift.startAt)) return false;
+  if (effect.outcome === "clocked_in") {
+    return checkShiftTimes({ startAt: effect.startAt, endAt: null }, shifts, scannedAt) === null;
+  }
+  const times = { startAt: effect.shift.startAt, endAt: effect.endAt };
+  const others = shifts.filter((shift) => shift !== effect.shift);
+  return checkShiftTimes(times, others, scannedAt) === null;
+}

@@ -1,0 +1,103 @@
+import type { Point } from "@staff-clock/core/api/workplaces";
+import type { Cancel, Clock } from "@staff-clock/core/clock";
+import type { ComponentType } from "react";
+
+/** What the app needs from a phone. Only an entry point chooses the implementations. */
+export interface Device {
+  clock: Clock;
+  randomId: () => string;
+  /** The phone's first language as a two-letter code, such as "he". */
+  languageCode: string;
+  network: Network;
+  /** Calls back with true when the app comes to the front, and with false when it leaves. */
+  onForegroundChange: (listener: (inForeground: boolean) => void) => Cancel;
+  secrets: KeyValueStore;
+  storage: KeyValueStore;
+  outboxStore: OutboxStore;
+  nfc: Nfc;
+  location: Location;
+  haptics: Haptics;
+  sharing: Sharing;
+  dialogs: Dialogs;
+  AreaMap: ComponentType<AreaMapProps>;
+}
+
+export interface Network {
+  /** With no trailing slash. */
+  serverUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  openSocket: (url: string, protocols: string[]) => WebSocket;
+  onChange: (listener: (online: boolean) => void) => Cancel;
+}
+
+/** A read that fails rejects. Null always means that nothing is stored. */
+export interface KeyValueStore {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** An ordered list on disk. A write has reached the disk when its promise resolves. */
+export interface OutboxStore {
+  /** Oldest first. */
+  readAll: () => Promise<string[]>;
+  /** Appends the entry, or replaces the one with this id where it stands. */
+  put: (id: string, entry: string) => Promise<void>;
+  remove: (id: string) => Promise<void>;
+}
+
+export type NfcProblem = "off" | "missing" | "unreadable";
+export type TagRead = { result: "read"; uid: string } | { result: "cancelled" | NfcProblem };
+
+export interface Nfc {
+  /** iOS shows its own sheet during a read. On Android the app draws one. */
+  hasSystemSheet: boolean;
+  /** Never rejects. Aborting the signal cancels the read. The UID is upper-case hex. */
+  readTag: (prompt: string, signal: AbortSignal) => Promise<TagRead>;
+  /** Null where NFC has no switch in the phone's settings. */
+  openSettings: (() => void) | null;
+}
+
+export interface Location {
+  /** Asks for permission if need be. Never rejects, and gives up rather than wait long for a fix. */
+  findCurrentPoint: () => Promise<Point | "denied" | "approximate" | "unavailable">;
+}
+
+export type Haptic = "clocked_in" | "clocked_out" | "saved" | "refused";
+
+export interface Haptics {
+  play: (haptic: Haptic) => void;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** Both resolve when the share sheet closes, whether or not anything was sent. */
+export interface Sharing {
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  destructive: boolean;
+}
+
+export interface Dialogs {
+  confirm: (question: Question) => Promise<boolean>;
+}
+
+/** Fills its parent. With no pin yet it shows Israel. A tap places the pin, and a drag moves it. */
+export interface AreaMapProps {
+  pin: Point | null;
+  radiusM: number;
+  color: string;
+  label: string;
+  onMovePin: (pin: Point) => void;
+}
