@@ -1,0 +1,34 @@
+import { systemClock } from "@staff-clock/core/clock";
+import { randomUUID } from "expo-crypto";
+import { Storage } from "expo-sqlite/kv-store";
+import type { Device } from "../device.ts";
+import { AreaMap } from "./area-map.tsx";
+import { dialogs } from "./dialogs.ts";
+import { onForegroundChange } from "./foreground.ts";
+import { haptics } from "./haptics.ts";
+import { readLanguageCode } from "./language.ts";
+import { createLocation } from "./location.ts";
+import { createNetwork } from "./network.ts";
+import { createNfc } from "./nfc.ts";
+import { createOutboxStore } from "./outbox-store.ts";
+import { secrets } from "./secrets.ts";
+import { sharing } from "./sharing.ts";
+
+export function createNativeDevice(): Device {
+  return {
+    clock: systemClock,
+    randomId: randomUUID,
+    languageCode: readLanguageCode(),
+    network: createNetwork(),
+    onForegroundChange,
+    secrets,
+    storage: Storage,
+    outboxStore: createOutboxStore(),
+    nfc: createNfc(),
+    location: createLocation(systemClock),
+    haptics,
+    sharing,
+    dialogs,
+    AreaMap,
+  };
+}
