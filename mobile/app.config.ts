@@ -1,0 +1,104 @@
+import type { ExpoConfig } from "expo/config";
+import * as z from "zod";
+
+const settingsSchema = z
+  .object({
+    SERVER_URL: z.url({ protocol: /^https?$/ }).optional(),
+    APP_ID: z.string().default("com.example.staffclock"),
+    EAS_PROJECT_ID: z.string().optional(),
+    GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
+    /** The path of Firebase's google-services.json, without which Android gets no push token. */
+    GOOGLE_SERVICES_JSON: z.string().optional(),
+    // EAS sets these two while it builds.
+    EAS_BUILD_PROFILE: z.string().optional(),
+    EAS_BUILD_PLATFORM: z.string().optional(),
+  })
+  .refine((env) => env.EAS_BUILD_PROFILE !== "production" || env.SERVER_URL?.startsWith("https:"), {
+    error: "A store build needs an https SERVER_URL.",
+  })
+  .refine((env) => env.EAS_BUILD_PLATFORM !== "android" || env.GOOGLE_MAPS_ANDROID_KEY, {
+    error: "An Android build needs GOOGLE_MAPS_ANDROID_KEY, or its map crashes.",
+  });
+
+const { data: settings, error } = settingsSchema.safeParse(process.env);
+if (error) throw new Error(z.prettifyError(error));
+
+// Unless it selects this application, an iPhone reads NTAG 424 tags as empty.
+const NDEF_APPLICATION_ID = "D2760000850101";
+
+const ENGLISH_PROMPTS = {
+  NFCReaderUsageDescription: "Reads your workplace's tag to clock you in and out.",
+  NSLocationWhenInUseUsageDescription:
+    "Places a new workplace on the map, and checks whether you left it during an open shift.",
+  NSLocationAlwaysAndWhenInUseUsageDescription:
+    "Reminds you, and alerts your manager, if you leave work without clocking out, even with the app closed. Used only during an open shift. No route is recorded.",
+};
+
+const HEBREW_PROMPTS: typeof ENGLISH_PROMPTS = {
+  NFCReaderUsageDescription: "קריאת התג של מקום העבודה לרישום כניסה ויציאה.",
+  NSLocationWhenInUseUsageDescription:
+    "המיקום משמש לסימון מקום עבודה חדש במפה, ולזיהוי יציאה מהאזור בזמן משמרת פתוחה.",
+  NSLocationAlwaysAndWhenInUseUsageDescription:
+    "המיקום משמש לשליחת תזכורת לך והתראה להנהלה אם יצאת מהעבודה בלי לרשום יציאה, גם כשהאפליקציה סגורה. הבדיקה פועלת רק בזמן משמרת פתוחה, ושום מסלול לא נשמר.",
+};
+
+const config: ExpoConfig = {
+  name: "Staff Clock",
+  slug: "staff-clock",
+  scheme: "staffclock",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  locales: { en: { ios: ENGLISH_PROMPTS }, he: { ios: HEBREW_PROMPTS } },
+  extra: { serverUrl: settings.SERVER_URL, eas: { projectId: settings.EAS_PROJECT_ID } },
+  ios: {
+    bundleIdentifier: settings.APP_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: settings.APP_ID,
+    googleServicesFile: settings.GOOGLE_SERVICES_JSON,
+    allowBackup: false,
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  plugins: [
+    "expo-router",
+    "expo-background-task",
+    "expo-notifications",
+    // Android's views ignore a right-to-left `direction` style unless supportsRTL is on.
+    ["expo-localization", { supportsRTL: true, supportedLocales: ["en", "he"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_KEY }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: ENGLISH_PROMPTS.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          ENGLISH_PROMPTS.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+        isAndroidBackgroundLocationEnabled: true,
+        // The system watches a geofence itself. These two are for apps that follow a route.
+        isAndroidForegroundServiceEnabled: false,
+        isIosBackgroundLocationEnabled: false,
+      },
+    ],
+    [
+      "react-native-nfc-manager",
+      {
+        nfcPermission: ENGLISH_PROMPTS.NFCReaderUsageDescription,
+        selectIdentifiers: [NDEF_APPLICATION_ID],
+        // The App Store refuses an upload that has it.
+        includeNdefEntitlement: false,
+      },
+    ],
+  ],
+};
+
+export default config;
