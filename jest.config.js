@@ -3,6 +3,7 @@ import expoPreset from "jest-expo/jest-preset.js";
 // Jest runs CommonJS, so packages that ship only as ES modules go through Babel too.
 const ES_MODULES = [
   "kysely",
+  "cookie",
   "jose",
   "pg-boss",
   "serialize-error",

@@ -1,11 +1,7 @@
+// A month is written "2026-10", a date "2026-10-05" and a time "08:00", in the workplace's zone.
 import { DateTime } from "luxon";
-
-// A month is written "2026-10" and a date "2026-10-05". Both are in the workplace's zone.
-const MONTH_FORMAT = "yyyy-MM";
-const DATE_FORMAT = "yyyy-MM-dd";
-
-// Luxon would otherwise follow the phone's locale, which may write other digits or calendars.
-const WESTERN_DIGITS = { locale: "en-US" };
+import { addMs, DAY_MS, MINUTE_MS } from "./time.ts";
+import { zoneOffset } from "./zone-offset.ts";
 
 /** From its first instant up to, and not including, `until`. */
 export interface Period {
@@ -13,35 +9,51 @@ export interface Period {
   until: Date;
 }
 
-/** What a clock on the wall shows in that zone. */
-export function wallClock(instant: Date, zone: string): DateTime {
-  return DateTime.fromMillis(instant.getTime(), { zone, ...WESTERN_DIGITS });
-}
-
-/** The midnight that begins a month or a date. */
-export function startOf(monthOrDate: string, zone: string): DateTime {
-  return DateTime.fromISO(monthOrDate, { zone, ...WESTERN_DIGITS });
+/** A Date whose UTC fields read as a clock on the wall does in that zone. */
+export function wallClock(instant: Date, zone: string): Date {
+  return addMs(instant, zoneOffset(instant, zone) * MINUTE_MS);
 }
 
 export function monthOf(instant: Date, zone: string): string {
-  return wallClock(instant, zone).toFormat(MONTH_FORMAT);
+  return monthOfDate(dateOf(instant, zone));
 }
 
 export function dateOf(instant: Date, zone: string): string {
-  return wallClock(instant, zone).toFormat(DATE_FORMAT);
+  return utcDateOf(wallClock(instant, zone));
+}
+
+export function timeOf(instant: Date, zone: string): string {
+  return wallClock(instant, zone).toISOString().slice("yyyy-mm-ddT".length, -":ss.000Z".length);
+}
+
+export function monthOfDate(date: string): string {
+  return date.slice(0, "yyyy-mm".length);
+}
+
+/** Sunday is 0. */
+export function weekdayOf(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function addDays(date: string, days: number): string {
+  return utcDateOf(addMs(new Date(date), days * DAY_MS));
 }
 
 export function addMonths(month: string, months: number): string {
-  return startOf(month, "utc").plus({ months }).toFormat(MONTH_FORMAT);
+  const first = DateTime.fromISO(month, { zone: "utc" }).plus({ months });
+  return monthOfDate(utcDateOf(first.toJSDate()));
 }
 
 export function periodOfMonth(month: string, zone: string): Period {
-  const start = startOf(month, zone);
+  const start = DateTime.fromISO(month, { zone });
   return { from: start.toJSDate(), until: start.plus({ months: 1 }).toJSDate() };
 }
 
 export function datesOfMonth(month: string): string[] {
-  const start = startOf(month, "utc");
-  const length = start.endOf("month").day;
-  return Array.from({ length }, (_, days) => start.plus({ days }).toFormat(DATE_FORMAT));
+  const length = DateTime.fromISO(month, { zone: "utc" }).endOf("month").day;
+  return Array.from({ length }, (_, days) => addDays(`${month}-01`, days));
+}
+
+function utcDateOf(instant: Date): string {
+  return instant.toISOString().slice(0, "yyyy-mm-dd".length);
 }

@@ -1,7 +1,7 @@
 import type { HeldReason, Intent } from "./api/scans.ts";
-import type { ShiftStatus } from "./api/shifts.ts";
+import type { Shift } from "./api/shifts.ts";
 import { isLate } from "./scan-time.ts";
-import { checkShiftTimes, type RecordedTimes } from "./shift-times.ts";
+import { checkShiftTimes } from "./shift-times.ts";
 import { DAY_MS, dropSeconds, HOUR_MS, MINUTE_MS, msBetween } from "./time.ts";
 
 export const DEBOUNCE_MS = MINUTE_MS;
@@ -14,11 +14,6 @@ export interface TimedScan {
   scannedAt: Date;
 }
 
-export interface KnownShift extends RecordedTimes {
-  status: ShiftStatus;
-  leftAreaAt: Date | null;
-}
-
 /** What is known of the scanned tag, and of the user as a member of that tag's workplace. */
 export interface ScanFacts {
   tagActive: boolean;
@@ -28,16 +23,16 @@ export interface ScanFacts {
   /** At least those within a minute of this scan. */
   heldScans: TimedScan[];
   /** The open shift and all after it; with none open, the latest one. Never a voided one. */
-  recentShifts: KnownShift[];
+  recentShifts: Shift[];
 }
 
 type Effect =
-  | { outcome: "clocked_in"; startAt: Date; forgottenShift: KnownShift | null }
-  | { outcome: "clocked_out"; endAt: Date; shift: KnownShift };
+  | { outcome: "clocked_in"; forgottenShift: Shift | null }
+  | { outcome: "clocked_out"; openShift: Shift };
 
 export type ScanDecision =
   | Effect
-  | { outcome: "ignored" }
+  | { outcome: "ignored"; openShift: Shift | null }
   | { outcome: "held"; reason: HeldReason }
   | { outcome: "refused"; code: "tag_unknown" | "tag_switched_off" | "member_removed" };
 
@@ -53,10 +48,12 @@ export function decideScan(scan: TimedScan, facts: ScanFacts | null, now: Date):
     // A late scan may have been made while it was still allowed.
     return isLate(scan.scannedAt, now) ? held(code) : { outcome: "refused", code };
   }
-  if (isDoubleTap(scan, facts)) return { outcome: "ignored" };
+
+  const openShift = openShiftAmong(facts.recentShifts);
+  if (isDoubleTap(scan, facts)) return { outcome: "ignored", openShift };
   if (msBetween(scan.scannedAt, now) > MAX_SCAN_AGE_MS) return held("too_old");
 
-  const effect = effectOf(scan, facts.recentShifts);
+  const effect = effectOf(scan, openShift);
   if (effect.outcome === "clocked_in" && scan.intent === "out") return held("not_on_shift");
   if (effect.outcome === "clocked_out" && scan.intent === "in") return held("already_on_shift");
   if (!fits(effect, scan, facts.recentShifts)) return held("times_conflict");
@@ -64,9 +61,13 @@ export function decideScan(scan: TimedScan, facts: ScanFacts | null, now: Date):
 }
 
 /** Whether an open shift has more likely been forgotten than worked all this time. */
-export function isDoubtful(shift: Pick<KnownShift, "startAt" | "leftAreaAt">, at: Date): boolean {
+export function isDoubtful(shift: Pick<Shift, "startAt" | "leftAreaAt">, at: Date): boolean {
   if (msBetween(shift.startAt, at) >= DOUBTFUL_AFTER_START_MS) return true;
   return shift.leftAreaAt !== null && msBetween(shift.leftAreaAt, at) >= DOUBTFUL_AFTER_LEAVING_MS;
+}
+
+export function openShiftAmong(shifts: Shift[]): Shift | null {
+  return shifts.find((shift) => shift.status === "open") ?? null;
 }
 
 function held(reason: HeldReason): ScanDecision {
@@ -80,22 +81,22 @@ function isDoubleTap(scan: TimedScan, { lastClockedAt, heldScans }: ScanFacts): 
   return heldScans.some((other) => other.intent === scan.intent && isClose(other.scannedAt));
 }
 
-function effectOf({ intent, scannedAt }: TimedScan, shifts: KnownShift[]): Effect {
-  const minute = dropSeconds(scannedAt);
-  const open = shifts.find((shift) => shift.status === "open");
-  if (!open) return { outcome: "clocked_in", startAt: minute, forgottenShift: null };
-  if (intent === "in" && isDoubtful(open, scannedAt)) {
-    return { outcome: "clocked_in", startAt: minute, forgottenShift: open };
+function effectOf({ intent, scannedAt }: TimedScan, openShift: Shift | null): Effect {
+  if (!openShift) return { outcome: "clocked_in", forgottenShift: null };
+  if (intent === "in" && isDoubtful(openShift, scannedAt)) {
+    return { outcome: "clocked_in", forgottenShift: openShift };
   }
-  return { outcome: "clocked_out", endAt: minute, shift: open };
+  return { outcome: "clocked_out", openShift };
 }
 
-function fits(effect: Effect, { scannedAt }: TimedScan, shifts: KnownShift[]): boolean {
+function fits(effect: Effect, { scannedAt }: TimedScan, shifts: Shift[]): boolean {
   if (shifts.some((shift) => scannedAt < shift.startAt)) return false;
+
+  const minute = dropSeconds(scannedAt);
   if (effect.outcome === "clocked_in") {
-    return checkShiftTimes({ startAt: effect.startAt, endAt: null }, shifts, scannedAt) === null;
+    return checkShiftTimes({ startAt: minute, endAt: null }, shifts, scannedAt) === null;
   }
-  const times = { startAt: effect.shift.startAt, endAt: effect.endAt };
-  const others = shifts.filter((shift) => shift !== effect.shift);
+  const times = { startAt: effect.openShift.startAt, endAt: minute };
+  const others = shifts.filter((shift) => shift !== effect.openShift);
   return checkShiftTimes(times, others, scannedAt) === null;
 }

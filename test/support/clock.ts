@@ -1,6 +1,13 @@
-/** An instant in Israel's summer time of 2026, which lasts until 25 October. */
+import { DateTime } from "luxon";
+
+/** The instant at which Israel's clocks show this time. */
 export function at(time, date = "2026-10-05") {
-  return new Date(`${date}T${time}+03:00`);
+  return DateTime.fromISO(`${date}T${time}`, { zone: "Asia/Jerusalem" }).toJSDate();
+}
+
+/** The same, as the API writes it. */
+export function iso(time, date) {
+  return at(time, date).toISOString();
 }
 
 /** A clock that stands still until the test moves it. */

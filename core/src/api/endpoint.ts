@@ -31,7 +31,7 @@ export const instantSchema = z.codec(
   { decode: (text) => new Date(text), encode: (date) => date.toISOString() },
 );
 
-export const idSchema = z.guid();
+export const idSchema = z.guid().toLowerCase();
 export const monthSchema = z
   .string(refusedAs("month_invalid"))
   .regex(/^(19|20)\d\d-(0[1-9]|1[0-2])$/, refusedAs("month_invalid"));

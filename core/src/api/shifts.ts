@@ -14,6 +14,8 @@ export const shiftSchema = z.object({
   claimedEndAt: instantSchema.nullable(),
   startSource: z.enum(["tag", "employee_claim", "manager"]),
   endSource: z.enum(["tag", "employee_claim", "manager"]).nullable(),
+  startSyncedLate: z.boolean(),
+  endSyncedLate: z.boolean(),
   leftAreaAt: instantSchema.nullable(),
 });
 export type Shift = z.infer<typeof shiftSchema>;

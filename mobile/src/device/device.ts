@@ -27,6 +27,7 @@ export interface Network {
   serverUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   openSocket: (url: string, protocols: string[]) => WebSocket;
+  /** May repeat a value, and may give no first one. */
   onChange: (listener: (online: boolean) => void) => Cancel;
 }
 
@@ -75,7 +76,7 @@ export interface SharedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-/** Both resolve when the share sheet closes, whether or not anything was sent. */
+/** Both resolve whether or not anything was sent. */
 export interface Sharing {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
@@ -97,6 +98,7 @@ export interface Dialogs {
 export interface AreaMapProps {
   pin: Point | null;
   radiusM: number;
+  /** Written #RRGGBB. */
   color: string;
   label: string;
   onMovePin: (pin: Point) => void;

@@ -1,0 +1,33 @@
+import { SECOND_MS } from "@staff-clock/core/time";
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { userInfo } from "node:os";
+import pg from "pg";
+import type { Tables } from "./tables.ts";
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+
+const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
+
+export function openDatabase(databaseUrl: string): Db {
+  // An address with no role means the system's user, as in psql. pg reads only $USER, which
+  // containers leave unset.
+  if (!new URL(databaseUrl).username) pg.defaults.user ??= userInfo().username;
+
+  const pool = new pg.Pool(connectionSettings(databaseUrl));
+  // A dropped connection fails its own query and the pool replaces it. Unheard, the same error
+  // would end the process.
+  pool.on("error", ignore);
+  pool.on("connect", (client) => client.on("error", ignore));
+  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+export function connectionSettings(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  };
+}
+
+function ignore(): void {}

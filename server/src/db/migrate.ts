@@ -1,0 +1,27 @@
+import { sql } from "kysely";
+import { Migrator, type Migration } from "kysely/migration";
+import { readdir, readFile } from "node:fs/promises";
+import { basename, join } from "node:path";
+import type { Db } from "./database.ts";
+
+const FOLDER = join(import.meta.dirname, "migrations");
+
+/** Safe when several servers start at once: the Migrator takes a lock. */
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const files = (await readdir(FOLDER)).filter((file) => file.endsWith(".sql"));
+  return Object.fromEntries(files.map((file) => [basename(file, ".sql"), migrationIn(file)]));
+}
+
+function migrationIn(file: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(await readFile(join(FOLDER, file), "utf8")).execute(db);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  created_at timestamptz not null
+);
+
+-- Only an address's newest code counts. Older rows are what the limits are counted from.
+create table sign_in_codes (
+  id integer primary key generated always as identity,
+  address_hash text not null,
+  code_hash text not null,
+  wrong_tries integer not null default 0,
+  created_at timestamptz not null,
+  used_at timestamptz
+);
+create index on sign_in_codes (address_hash, id);
+
+-- One row for each phone that is signed in. A token is good only while its row exists.
+create table sign_ins (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users on delete cascade,
+  created_at timestamptz not null,
+  last_used_at timestamptz not null
+);
+create index on sign_ins (user_id);
+
+create table workplaces (
+  id uuid primary key default gen_random_uuid(),
+  name text not null check (char_length(name) between 1 and 80),
+  lat double precision not null check (lat between -90 and 90),
+  lng double precision not null check (lng between -180 and 180),
+  radius_m integer not null default 150 check (radius_m = 150),
+  timezone text not null default 'Asia/Jerusalem',
+  created_at timestamptz not null
+);
+
+create type member_role as enum ('manager', 'employee');
+create type member_status as enum ('invited', 'active', 'removed');
+create type location_consent as enum ('unasked', 'granted', 'declined');
+
+create table members (
+  id uuid primary key default gen_random_uuid(),
+  workplace_id uuid not null references workplaces,
+  user_id uuid references users,
+  display_name text not null check (char_length(display_name) between 1 and 80),
+  role member_role not null,
+  status member_status not null,
+  location_consent location_consent not null default 'unasked',
+  created_at timestamptz not null,
+  unique (workplace_id, id),
+  constraint one_member_per_person unique (user_id, workplace_id),
+  constraint active_member_has_login check (status <> 'active' or user_id is not null)
+);
+
+create table invites (
+  code text primary key check (char_length(code) = 6),
+  workplace_id uuid not null,
+  member_id uuid not null unique,
+  expires_at timestamptz not null,
+  used_at timestamptz,
+  foreign key (workplace_id, member_id) references members (workplace_id, id)
+);
+
+create table wrong_invite_tries (
+  id integer primary key generated always as identity,
+  user_id uuid not null references users on delete cascade,
+  tried_at timestamptz not null
+);
+create index on wrong_invite_tries (user_id, tried_at);
+
+create table tags (
+  id uuid primary key default gen_random_uuid(),
+  workplace_id uuid not null references workplaces,
+  -- Unique across workplaces, because the tag is what picks a scan's workplace.
+  uid text not null unique check (uid ~ '^([0-9A-F]{2}){4,10}$'),
+  label text not null check (char_length(label) between 1 and 80),
+  active boolean not null default true,
+  created_at timestamptz not null
+);
+create index on tags (workplace_id);

@@ -1,0 +1,101 @@
+import type { Member } from "@staff-clock/core/api/members";
+import type { Intent, ScanReply } from "@staff-clock/core/api/scans";
+import type { ShiftStatus, TimeSource } from "@staff-clock/core/api/shifts";
+import type { RefusalCode } from "@staff-clock/core/refusals";
+import type { Generated } from "kysely";
+
+/** The tables of migrations/, with snake_case names written in camelCase. */
+export interface Tables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    createdAt: Date;
+  };
+  signInCodes: {
+    id: Generated<number>;
+    addressHash: string;
+    codeHash: string;
+    wrongTries: Generated<number>;
+    createdAt: Date;
+    usedAt: Date | null;
+  };
+  signIns: {
+    id: Generated<string>;
+    userId: string;
+    createdAt: Date;
+    lastUsedAt: Date;
+  };
+  workplaces: {
+    id: Generated<string>;
+    name: string;
+    lat: number;
+    lng: number;
+    radiusM: Generated<number>;
+    timezone: Generated<string>;
+    createdAt: Date;
+  };
+  members: {
+    id: Generated<string>;
+    workplaceId: string;
+    userId: string | null;
+    displayName: string;
+    role: Member["role"];
+    status: Member["status"];
+    createdAt: Date;
+  };
+  invites: {
+    code: string;
+    workplaceId: string;
+    memberId: string;
+    expiresAt: Date;
+    usedAt: Date | null;
+  };
+  wrongInviteTries: {
+    id: Generated<number>;
+    userId: string;
+    triedAt: Date;
+  };
+  tags: {
+    id: Generated<string>;
+    workplaceId: string;
+    uid: string;
+    label: string;
+    active: Generated<boolean>;
+    createdAt: Date;
+  };
+  shifts: {
+    id: Generated<string>;
+    memberId: string;
+    workplaceId: string;
+    startAt: Date;
+    endAt: Date | null;
+    claimedEndAt: Date | null;
+    startSource: TimeSource;
+    endSource: TimeSource | null;
+    startSyncedLate: Generated<boolean>;
+    endSyncedLate: Generated<boolean>;
+    status: ShiftStatus;
+    leftAreaAt: Date | null;
+    createdAt: Date;
+  };
+  clockEvents: {
+    id: Generated<string>;
+    shiftId: string;
+    kind: Intent;
+    tagId: string;
+    deviceTime: Date;
+    serverTime: Date;
+    scannedAt: Date;
+  };
+  scans: {
+    id: string;
+    userId: string;
+    memberId: string | null;
+    intent: Intent;
+    scannedAt: Date;
+    outcome: ScanReply["outcome"] | "refused";
+    refusalCode: RefusalCode | null;
+    shiftId: string | null;
+    createdAt: Date;
+  };
+}

@@ -1,0 +1,25 @@
+import { membersApi } from "@staff-clock/core/api/members";
+import { callerOf } from "../http/access.ts";
+import type { Server } from "../http/create-http-server.ts";
+import type { Services } from "../services.ts";
+import { acceptInvite } from "./accept-invite.ts";
+import { inviteEmployee } from "./invite-employee.ts";
+import { listStaff } from "./list-staff.ts";
+
+export function addMemberRoutes(server: Server, services: Services): void {
+  server.route({
+    ...membersApi.list,
+    config: { access: { record: "workplace", allow: ["manager"] } },
+    handler: ({ params }) => listStaff(services, params.id),
+  });
+  server.route({
+    ...membersApi.invite,
+    config: { access: { record: "workplace", allow: ["manager"] } },
+    handler: ({ params, body }) => inviteEmployee(services, params.id, body.displayName),
+  });
+  server.route({
+    ...membersApi.acceptInvite,
+    config: { access: "signed_in" },
+    handler: (request) => acceptInvite(services, callerOf(request).userId, request.body.code),
+  });
+}

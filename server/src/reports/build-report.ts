@@ -1,0 +1,57 @@
+import type { Member } from "@staff-clock/core/api/members";
+import type { Report, ReportMember, ReportShift } from "@staff-clock/core/api/reports";
+import type { Shift } from "@staff-clock/core/api/shifts";
+import { periodOfMonth, type Period } from "@staff-clock/core/calendar";
+import { minutesBetween } from "@staff-clock/core/time";
+import { groupBy, sumBy } from "es-toolkit";
+import type { Db } from "../db/database.ts";
+import { byName, MEMBER_COLUMNS } from "../members/list-staff.ts";
+import { listShiftsIn } from "../shifts/find-shifts.ts";
+import { findWorkplace } from "../workplaces/find-workplace.ts";
+import { notesOn } from "./shift-notes.ts";
+import { isClosed, totalsOf, type ClosedShift } from "./totals.ts";
+import { warningsAbout } from "./warnings.ts";
+
+type DatedMember = Member & { createdAt: Date };
+
+export async function buildReport(db: Db, workplaceId: string, month: string): Promise<Report> {
+  const { name: workplaceName, timezone } = await findWorkplace(db, workplaceId);
+  const period = periodOfMonth(month, timezone);
+  const [everyone, shifts] = await Promise.all([
+    listMembers(db, workplaceId),
+    listShiftsIn(db, period, { workplaceId }),
+  ]);
+
+  const shiftsByMember = groupBy(shifts, (shift) => shift.memberId);
+  const members = everyone
+    .filter((member) => member.id in shiftsByMember || isEmployeeDuring(period, member))
+    .toSorted(byName)
+    .map((member) => reportOn(member, shiftsByMember[member.id] ?? [], timezone));
+  const minutes = sumBy(members, (member) => member.minutes);
+  return { month, workplaceName, timezone, members, minutes, warnings: warningsAbout(shifts) };
+}
+
+function listMembers(db: Db, workplaceId: string): Promise<DatedMember[]> {
+  return db
+    .selectFrom("members")
+    .select([...MEMBER_COLUMNS, "createdAt"])
+    .where("workplaceId", "=", workplaceId)
+    .orderBy("createdAt")
+    .execute();
+}
+
+function isEmployeeDuring({ until }: Period, member: DatedMember): boolean {
+  return member.role === "employee" && member.status !== "removed" && member.createdAt < until;
+}
+
+function reportOn({ id, displayName }: Member, shifts: Shift[], zone: string): ReportMember {
+  const { daysWorked, minutes } = totalsOf(shifts, zone);
+  const rows = shifts.filter(isClosed).map((shift) => rowFor(shift, zone));
+  return { memberId: id, displayName, daysWorked, minutes, shifts: rows };
+}
+
+function rowFor(shift: ClosedShift, zone: string): ReportShift {
+  const { id, startAt, endAt } = shift;
+  const minutes = minutesBetween(startAt, endAt);
+  return { id, startAt, endAt, minutes, notes: notesOn(shift, zone) };
+}

@@ -1,0 +1,18 @@
+import { reportsApi } from "@staff-clock/core/api/reports";
+import type { Server } from "../http/create-http-server.ts";
+import type { Services } from "../services.ts";
+import { buildReport } from "./build-report.ts";
+import { findMemberMonth } from "./find-member-month.ts";
+
+export function addReportRoutes(server: Server, { db }: Services): void {
+  server.route({
+    ...reportsApi.get,
+    config: { access: { record: "workplace", allow: ["manager"] } },
+    handler: ({ params }) => buildReport(db, params.id, params.month),
+  });
+  server.route({
+    ...reportsApi.getMemberMonth,
+    config: { access: { record: "member", allow: ["owner", "manager"] } },
+    handler: ({ params }) => findMemberMonth(db, params.id, params.month),
+  });
+}

@@ -1,0 +1,39 @@
+import type { Membership } from "@staff-clock/core/api/account";
+import type { ClockState, ClockStates } from "@staff-clock/core/api/scans";
+import { dateOf, monthOf, periodOfMonth } from "@staff-clock/core/calendar";
+import { listMemberships } from "../account/find-account.ts";
+import { totalsOf } from "../reports/totals.ts";
+import type { Services } from "../services.ts";
+import { listRecentShifts, listShiftsIn } from "../shifts/find-shifts.ts";
+import { listTags } from "../tags/tags.ts";
+import { findLastClockedAt } from "./scan-facts.ts";
+
+export async function listClockStates(services: Services, userId: string): Promise<ClockStates> {
+  const memberships = await listMemberships(services.db, userId);
+  const workplaces = await Promise.all(memberships.map((member) => findState(services, member)));
+  return { serverTime: services.clock.now(), workplaces };
+}
+
+async function findState(services: Services, member: Membership): Promise<ClockState> {
+  const { db, clock } = services;
+  const { id: workplaceId, timezone } = member.workplace;
+  const now = clock.now();
+  const [tags, lastClockedAt, recentShifts, monthShifts] = await Promise.all([
+    member.status === "active" ? listTags(services, workplaceId) : [],
+    findLastClockedAt(db, member.id),
+    listRecentShifts(db, { id: member.id, workplaceId }),
+    listShiftsIn(db, periodOfMonth(monthOf(now, timezone), timezone), { memberId: member.id }),
+  ]);
+
+  const today = dateOf(now, timezone);
+  const { minutes, minutesByDate } = totalsOf(monthShifts, timezone);
+  return {
+    workplaceId,
+    tagUids: tags.filter((tag) => tag.active).map((tag) => tag.uid),
+    lastClockedAt,
+    recentShifts,
+    today,
+    minutesToday: minutesByDate.get(today) ?? 0,
+    minutesThisMonth: minutes,
+  };
+}

@@ -1,0 +1,39 @@
+import * as z from "zod";
+
+const MIN_SECRET_LENGTH = 32;
+const DEFAULT_PORT = 3000;
+const MAX_PORT = 65_535;
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" }),
+  SESSION_SECRET: z
+    .string()
+    .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }),
+  MAIL_FROM: z.string().regex(/\S@\S/, "must hold an e-mail address"),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number("must be a port number").int().min(0).max(MAX_PORT).default(DEFAULT_PORT),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Throws one line that names every missing or bad setting, and shows none of their values. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = withoutBlanks(environment);
+  const result = settingsSchema.safeParse(given);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in given ? `${name} ${message}` : `${name} is missing`;
+  });
+  throw new Error(problems.join("; "));
+}
+
+function withoutBlanks(environment: NodeJS.ProcessEnv): Record<string, string> {
+  const given: Record<string, string> = {};
+  for (const [name, value = ""] of Object.entries(environment)) {
+    if (value.trim() !== "") given[name] = value.trim();
+  }
+  return given;
+}

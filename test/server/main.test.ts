@@ -1,0 +1,32 @@
+import { aServerProcess, runServer, workingSettings } from "../support/server-process.ts";
+
+test("the server migrates an empty database and signs someone in over SMTP", async () => {
+  const { smtp, settings } = await workingSettings();
+  const server = await aServerProcess(settings);
+  const email = "maya@example.com";
+
+  await server.post("/auth/request-code", { email });
+  const [code] = smtp.mails[0].text.match(/\d{6}/);
+  const reply = await server.post("/auth/verify-code", { email, code });
+
+  expect(await reply.json()).toHaveProperty("token");
+});
+
+test("missing and bad settings stop the start with one line that names them", async () => {
+  const server = runServer({ SESSION_SECRET: "short", MAIL_FROM: "a@example.com", PORT: "http" });
+
+  expect(await server.exitCode).toBe(1);
+  expect(server.output()).toBe(
+    "Cannot start: DATABASE_URL is missing; SESSION_SECRET must have at least 32 characters; " +
+      "SMTP_URL is missing; PORT must be a port number\n",
+  );
+});
+
+test("a database that cannot be used stops the start with one line that names DATABASE_URL", async () => {
+  const { settings } = await workingSettings();
+
+  const server = runServer({ ...settings, DATABASE_URL: `${settings.DATABASE_URL}_missing` });
+
+  expect(await server.exitCode).toBe(1);
+  expect(server.output()).toMatch(/^Cannot start: .*DATABASE_URL.*does not exist\)\n$/);
+});

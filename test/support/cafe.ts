@@ -1,0 +1,79 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { aServer, ok, requestsTo } from "./server.ts";
+
+export const TEL_AVIV = { lat: 32.0809, lng: 34.7806 };
+
+export function anEmail() {
+  return `${randomBytes(6).toString("hex")}@example.com`;
+}
+
+export function aUid() {
+  return `04${randomBytes(6).toString("hex")}`.toUpperCase();
+}
+
+/** Someone who has signed in, and belongs to no workplace yet. */
+export async function aUser(server, email = anEmail()) {
+  await ok(server.post("/auth/request-code", { email }));
+  const code = server.lastCodeFor(email);
+  const signIn = await ok(server.post("/auth/verify-code", { email, code }));
+  return { email, ...signIn, ...requestsTo(server.app, signIn.token) };
+}
+
+/** A workplace with one tag and its manager, Maya. Starts a server unless it is given one. */
+export async function aCafe({ server, user, name = "Café Nona" } = {}) {
+  server ??= await aServer();
+  user ??= await aUser(server);
+  const { id } = await ok(user.post("/workplaces", { name, managerName: "Maya", ...TEL_AVIV }));
+  const path = `/workplaces/${id}`;
+  const tag = await ok(user.post(`${path}/tags`, { uid: aUid(), label: "Front door" }));
+  const cafe = { id, path, tag, server, clock: server.clock, db: server.db };
+
+  const [member] = await ok(user.get(`${path}/members`));
+  return {
+    ...cafe,
+    manager: asMember(cafe, user, member.id),
+    openShifts: () => ok(user.get(`${path}/open-shifts`)),
+    report: (month = "2026-10") => ok(user.get(`${path}/reports/${month}`)),
+  };
+}
+
+/** A name on the staff whose invite nobody has used. */
+export function anInvitee(cafe, displayName = "Dana") {
+  return ok(cafe.manager.post(`${cafe.path}/members`, { displayName }));
+}
+
+export async function anEmployee(cafe, displayName = "Dana", user) {
+  user ??= await aUser(cafe.server);
+  const { id, invite } = await anInvitee(cafe, displayName);
+  await ok(user.post("/invites/accept", { code: invite.code }));
+  return asMember(cafe, user, id);
+}
+
+/** The body of a live scan of the café's tag. */
+export function aScan(cafe, intent, changes) {
+  const now = cafe.clock.now();
+  const tagUid = cafe.tag.uid;
+  return { id: randomUUID(), tagUid, intent, deviceTime: now, sentAt: now, ...changes };
+}
+
+function asMember(cafe, user, memberId) {
+  const scan = (intent, changes) => user.post("/scans", aScan(cafe, intent, changes));
+
+  async function scanAt(time, intent) {
+    cafe.clock.set(time);
+    return (await ok(scan(intent))).shift;
+  }
+
+  return {
+    ...user,
+    memberId,
+    scan,
+    clockIn: (time = cafe.clock.now()) => scanAt(time, "in"),
+    clockOut: (time) => scanAt(time, "out"),
+    async work(start, end) {
+      await scanAt(start, "in");
+      return scanAt(end, "out");
+    },
+    month: (month = "2026-10") => ok(user.get(`/members/${memberId}/months/${month}`)),
+  };
+}

@@ -1,0 +1,17 @@
+import { setTimeout as wait } from "node:timers/promises";
+
+const PATIENCE_MS = 10_000;
+const LOOK_EVERY_MS = 10;
+
+/** Repeats a check until it passes, for what arrives over a socket or from a worker. */
+export async function eventually(check) {
+  const giveUpAt = Date.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > giveUpAt) throw error;
+      await wait(LOOK_EVERY_MS);
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { afterTest } from "./after-test.ts";
+import { eventually } from "./eventually.ts";
+import { aDatabaseUrl, SECRET } from "./server.ts";
+import { anSmtpServer } from "./smtp.ts";
+
+/** What `npm start` runs, with exactly these settings. */
+export function runServer(settings) {
+  const child = spawn(process.execPath, ["server/src/main.ts"], { env: settings });
+  let output = "";
+  child.stdout.on("data", (text) => (output += text));
+  child.stderr.on("data", (text) => (output += text));
+  const exitCode = once(child, "close").then(([code]) => code);
+  afterTest(() => child.kill("SIGKILL") && exitCode);
+  return { child, exitCode, output: () => output };
+}
+
+/** Settings for a database that has no tables yet, and the mail server that they name. */
+export async function workingSettings() {
+  const smtp = await anSmtpServer();
+  const settings = {
+    DATABASE_URL: await aDatabaseUrl("template0"),
+    SESSION_SECRET: SECRET,
+    SMTP_URL: smtp.url,
+    MAIL_FROM: "Staff Clock <clock@example.com>",
+    PORT: "0",
+  };
+  return { smtp, settings };
+}
+
+export async function aServerProcess(settings) {
+  const server = runServer(settings);
+  await eventually(() => expect(server.output()).toContain("listening at"));
+  const [url] = server.output().match(/http:\/\/127\.0\.0\.1:\d+/);
+  const headers = { "content-type": "application/json" };
+  const post = (path, body) =>
+    fetch(url + path, { method: "POST", headers, body: JSON.stringify(body) });
+  return { ...server, url, post };
+}
