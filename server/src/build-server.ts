@@ -1,9 +1,5 @@
-import type { Clock } from "@staff-clock/core/clock";
 import { addAccountRoutes } from "./account/routes.ts";
-import type { Mailer } from "./auth/mailer.ts";
 import { addAuthRoutes } from "./auth/routes.ts";
-import { createSigner } from "./auth/signer.ts";
-import type { Db } from "./db/database.ts";
 import { createHttpServer, type Server } from "./http/create-http-server.ts";
 import { addHealthRoute } from "./http/health.ts";
 import type { LogSettings } from "./http/logging.ts";
@@ -16,20 +12,14 @@ import { addStreamRoute } from "./stream/routes.ts";
 import { addTagRoutes } from "./tags/routes.ts";
 import { addWorkplaceRoutes } from "./workplaces/routes.ts";
 
-export interface ServerParts {
-  db: Db;
+export interface ServerParts extends Services {
   /** LISTEN needs a connection of its own. */
   databaseUrl: string;
-  secret: string;
-  clock: Clock;
-  mailer: Mailer;
   log: LogSettings;
 }
 
-export async function buildServer(parts: ServerParts): Promise<Server> {
-  const { db, clock, mailer } = parts;
-  const services: Services = { db, clock, mailer, signer: await createSigner(parts.secret) };
-  const server = await createHttpServer(services, parts.log);
+export async function buildServer({ databaseUrl, log, ...services }: ServerParts): Promise<Server> {
+  const server = await createHttpServer(services, log);
 
   addHealthRoute(server, services);
   addAuthRoutes(server, services);
@@ -40,6 +30,6 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   addScanRoutes(server, services);
   addShiftRoutes(server, services);
   addReportRoutes(server, services);
-  await addStreamRoute(server, services, parts.databaseUrl);
+  await addStreamRoute(server, services, databaseUrl);
   return server;
 }

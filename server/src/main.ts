@@ -1,5 +1,6 @@
 import { systemClock } from "@staff-clock/core/clock";
 import { createSmtpMailer } from "./auth/mailer.ts";
+import { createSigner } from "./auth/signer.ts";
 import { buildServer } from "./build-server.ts";
 import { openDatabase } from "./db/database.ts";
 import { migrate } from "./db/migrate.ts";
@@ -16,7 +17,7 @@ async function start(): Promise<void> {
   const server = await buildServer({
     db,
     databaseUrl: settings.DATABASE_URL,
-    secret: settings.SESSION_SECRET,
+    signer: await createSigner(settings.SESSION_SECRET),
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     log: { level: "info" },

@@ -22,10 +22,10 @@ test("a leap February ends on the 29th", () => {
 test.each([
   ["2026-03-26", "2026-03-28"],
   ["2026-10-24", "2026-10-26"],
-])("dates and times agree with Luxon around the clock change of %s to %s", (from, until) => {
+])("dates and times agree with Luxon around the clock change of %s to %s", async (from, until) => {
   const instants = fc.date({ min: new Date(from), max: new Date(until), noInvalidDate: true });
 
-  const samples = fc.sample(instants, { seed: 1, numRuns: 300 });
+  const samples = await fc.sample(instants, { seed: 1, numRuns: 300 });
 
   const ours = samples.map((instant) => `${dateOf(instant, ZONE)} ${timeOf(instant, ZONE)}`);
   const luxons = samples.map((instant) => DateTime.fromJSDate(instant, { zone: ZONE }));

@@ -35,8 +35,10 @@ const scanReplySchema = z.object({
 export type ScanReply = z.infer<typeof scanReplySchema>;
 
 /** What the Clock screen shows for one workplace, and what the phone predicts scans from. */
-const clockStateSchema = z.object({
+export const clockStateSchema = z.object({
   workplaceId: idSchema,
+  memberId: idSchema,
+  displayName: z.string(),
   /** The UIDs of the tags that are switched on; none for a removed member. */
   tagUids: z.array(z.string()),
   lastClockedAt: instantSchema.nullable(),

@@ -17,7 +17,8 @@ export function listMemberships(db: Db, userId: string): Promise<Membership[]> {
     .selectFrom("members")
     .select(MEMBER_COLUMNS)
     .select((query) => {
-      const workplace = query.selectFrom("workplaces")
+      const workplace = query
+        .selectFrom("workplaces")
         .select(WORKPLACE_COLUMNS)
         .whereRef("workplaces.id", "=", "members.workplaceId");
       return jsonObjectFrom(workplace).$notNull().as("workplace");

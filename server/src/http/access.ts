@@ -39,11 +39,14 @@ export function enforceAccess(server: FastifyInstance, services: Services): void
   server.decorateRequest("caller", null);
 
   server.addHook("onRoute", ({ method, url, config }) => {
-    if (!config?.access) throw new Error(`${String(method)} ${url} declares no access rule`);
+    // OPTIONS reads and changes nothing.
+    if (config?.access || method === "OPTIONS") return;
+    throw new Error(`${String(method)} ${url} declares no access rule`);
   });
 
   server.addHook("onRequest", async (request) => {
-    if (request.is404 || request.routeOptions.config.access === "anyone") return;
+    const { access } = request.routeOptions.config;
+    if (!access || access === "anyone") return;
     request.caller = await authenticate(services, tokenOf(request));
   });
 

@@ -29,6 +29,8 @@ async function findState(services: Services, member: Membership): Promise<ClockS
   const { minutes, minutesByDate } = totalsOf(monthShifts, timezone);
   return {
     workplaceId,
+    memberId: member.id,
+    displayName: member.displayName,
     tagUids: tags.filter((tag) => tag.active).map((tag) => tag.uid),
     lastClockedAt,
     recentShifts,

@@ -1,0 +1,41 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
+import { parse, stringify } from "superjson";
+import type { KeyValueStore } from "../device/device.ts";
+
+/** Change it when a kept reply changes shape, and phones drop their copies. */
+const CACHE_FORMAT = "1";
+
+/** The `meta` of a query whose last reply is kept on disk, to be shown with no network. */
+export const KEPT_OFFLINE = { keptOffline: true };
+
+export function createQueryClient(): QueryClient {
+  // A request is always tried, and a failure is shown at once with a way to try again.
+  const policy = { networkMode: "always", retry: false, gcTime: Infinity } as const;
+  return new QueryClient({ defaultOptions: { queries: policy, mutations: policy } });
+}
+
+/** Restores the kept replies, and from then on saves them as they change. */
+export async function keepOnDisk(queryClient: QueryClient, storage: KeyValueStore): Promise<void> {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: "records",
+    throttleTime: 0,
+    serialize: stringify,
+    deserialize: parse,
+  });
+  const cache = { queryClient, persister, buster: CACHE_FORMAT };
+  // A copy that cannot be read is discarded, and fetched again.
+  await Promise.allSettled([persistQueryClientRestore({ ...cache, maxAge: Infinity })]);
+  persistQueryClientSubscribe({
+    ...cache,
+    dehydrateOptions: {
+      // The default would drop a reply as soon as one refresh of it failed.
+      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keptOffline && state.data),
+    },
+  });
+}

@@ -1,0 +1,1 @@
+export { OnShiftScreen as default } from "../../../features/on-shift/on-shift-screen.tsx";

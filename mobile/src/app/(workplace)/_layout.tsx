@@ -1,0 +1,1 @@
+export { WorkplaceLayout as default } from "../../navigation/workplace-layout.tsx";

@@ -1,0 +1,1 @@
+export { LabelTagScreen as default } from "../../features/tags/label-tag-screen.tsx";

@@ -1,0 +1,1 @@
+export { CreateWorkplaceScreen as default } from "../features/workplace/create-workplace-screen.tsx";

@@ -1,0 +1,1 @@
+export { CreateOrJoinScreen as default } from "../features/workplace/create-or-join-screen.tsx";

@@ -1,0 +1,52 @@
+import type { Shift } from "@staff-clock/core/api/shifts";
+import { minutesBetween } from "@staff-clock/core/time";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Announcement } from "../../ui/banner.tsx";
+import { ReaderState } from "../tags/reader-state.tsx";
+import { useFormat } from "../workplace/membership.ts";
+import type { Scanner } from "./use-scanner.ts";
+
+/** What the last scan did. Waiting and refused scans outlast the screen, so the outbox tells those. */
+export function ScanFeedback({ scanner }: { scanner: Scanner }): ReactNode {
+  const { t } = useTranslation();
+  const { reader, result, couldNotStore } = scanner;
+
+  if (couldNotStore) return <Announcement tone="harm" title={t("clock.notStored")} />;
+  if (!result) return <ReaderState reader={reader} />;
+  if (result.outcome === "ignored" || result.outcome === "double_tap") {
+    return (
+      <Announcement
+        tone="neutral"
+        icon="repeat"
+        title={t("clock.ignored")}
+        detail={t("clock.ignoredWhy")}
+      />
+    );
+  }
+  if (result.outcome === "clocked_in" && result.shift) return <ClockedIn shift={result.shift} />;
+  if (result.outcome === "clocked_out" && result.shift) return <ClockedOut shift={result.shift} />;
+  return null;
+}
+
+function ClockedIn({ shift }: { shift: Shift }): ReactNode {
+  const { t } = useTranslation();
+  const time = useFormat().time(shift.startAt);
+  return (
+    <Announcement tone="accent" icon="checkmark-circle" title={t("clock.clockedIn", { time })} />
+  );
+}
+
+function ClockedOut({ shift: { startAt, endAt } }: { shift: Shift }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!endAt) return null;
+  return (
+    <Announcement
+      tone="neutral"
+      icon="log-out"
+      title={t("clock.clockedOut", { time: format.time(endAt) })}
+      detail={`${format.range(startAt, endAt)} · ${format.length(minutesBetween(startAt, endAt))}`}
+    />
+  );
+}

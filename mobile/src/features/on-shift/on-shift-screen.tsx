@@ -1,0 +1,59 @@
+import { shiftsApi, type Shift } from "@staff-clock/core/api/shifts";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useRead } from "../../api/use-api.ts";
+import { Avatar } from "../../ui/avatar.tsx";
+import { ListRow } from "../../ui/list-row.tsx";
+import { List } from "../../ui/list.tsx";
+import { Screen } from "../../ui/screen.tsx";
+import { EmptyState } from "../../ui/states.tsx";
+import { Text } from "../../ui/text.tsx";
+import { ElapsedMinutes, useStartLabel } from "../shifts/elapsed.tsx";
+import { useMembership } from "../workplace/membership.ts";
+
+export function OnShiftScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { workplace } = useMembership();
+  const shifts = useRead(shiftsApi.listOpen, { id: workplace.id });
+  const count = shifts.data?.length ?? 0;
+  return (
+    <Screen title={t("onShift.title")} subtitle={workplace.name} place="tab">
+      <List
+        query={shifts}
+        items={shifts.data}
+        keyOf={(shift) => shift.id}
+        renderItem={(shift) => <OpenShiftRow shift={shift} />}
+        header={
+          count > 0 && (
+            <Text variant="heading" color="accent">
+              {t("onShift.count", { count })}
+            </Text>
+          )
+        }
+        empty={
+          <EmptyState
+            icon="cafe-outline"
+            title={t("onShift.empty")}
+            hint={t("onShift.emptyHint")}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function OpenShiftRow({ shift }: { shift: Shift }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const start = useStartLabel(shift.startAt);
+  return (
+    <ListRow
+      leading={<Avatar name={shift.displayName} />}
+      title={shift.displayName}
+      detail={t("shifts.since", { start })}
+      trailing={<ElapsedMinutes since={shift.startAt} />}
+      onPress={() => router.navigate(`/shifts/${shift.id}`)}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { Report } from "@staff-clock/core/api/reports";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Api } from "../../api/api.ts";
+import { useWrite } from "../../api/use-api.ts";
+import { useServices } from "../../services-context.ts";
+import { Announcement, Problem } from "../../ui/banner.tsx";
+import { Button } from "../../ui/button.tsx";
+import { buildWorkbook } from "./workbook/build-workbook.ts";
+
+/** Fetches the report afresh, so that the file is never made from an older copy on the phone. */
+export function ExportButton({
+  fetchReport,
+}: {
+  fetchReport: (api: Api) => Promise<Report>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { device, i18n } = useServices();
+  const fetching = useWrite(fetchReport);
+  const sharing = useMutation({
+    mutationFn: (report: Report) => buildWorkbook(report, i18n).then(device.sharing.shareFile),
+  });
+
+  function exportMonth(): void {
+    sharing.reset();
+    fetching.mutate(undefined, { onSuccess: (report) => sharing.mutate(report) });
+  }
+
+  const busy = fetching.isPending || sharing.isPending;
+  return (
+    <>
+      <Problem error={fetching.error} />
+      {sharing.isError && <Announcement tone="harm" title={t("common.shareFailed")} />}
+      <Button icon="share-outline" label={t("report.export")} busy={busy} onPress={exportMonth} />
+    </>
+  );
+}

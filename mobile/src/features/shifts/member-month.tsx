@@ -1,0 +1,61 @@
+import { reportsApi, type MemberMonth as Month } from "@staff-clock/core/api/reports";
+import { formatHours } from "@staff-clock/core/time";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useRead } from "../../api/use-api.ts";
+import { Figure } from "../../ui/figure.tsx";
+import { Card, Row } from "../../ui/layout.tsx";
+import { List } from "../../ui/list.tsx";
+import { EmptyState } from "../../ui/states.tsx";
+import { MonthSwitcher, useShownMonth } from "../report/month-switcher.tsx";
+import { DayBars } from "./day-bars.tsx";
+import { ShiftRow } from "./shift-row.tsx";
+
+interface Props {
+  memberId: string;
+  header?: ReactNode;
+}
+
+/** One person's month, the same for them and for their manager. */
+export function MemberMonth({ memberId, header }: Props): ReactNode {
+  const { t } = useTranslation();
+  const query = useRead(reportsApi.getMemberMonth, { id: memberId, month: useShownMonth() });
+  return (
+    <>
+      <MonthSwitcher />
+      <List
+        query={query}
+        items={query.data?.shifts}
+        keyOf={(shift) => shift.id}
+        renderItem={(shift) => <ShiftRow shift={shift} />}
+        header={
+          <>
+            {header}
+            {query.data && <Summary month={query.data} />}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="calendar-outline"
+            title={t("shifts.empty")}
+            hint={t("shifts.emptyHint")}
+          />
+        }
+      />
+    </>
+  );
+}
+
+function Summary({ month }: { month: Month }): ReactNode {
+  const { t } = useTranslation();
+  if (month.shifts.length === 0) return null;
+  return (
+    <Card>
+      <Row>
+        <Figure label={t("report.totalHours")} value={formatHours(month.minutes)} />
+        <Figure label={t("report.daysWorked")} value={month.daysWorked} />
+      </Row>
+      <DayBars days={month.days} />
+    </Card>
+  );
+}

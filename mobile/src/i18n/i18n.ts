@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, and without it i18next loses Hebrew's dual form.
+import "intl-pluralrules";
+import { isolateName, type Language } from "@staff-clock/core/language";
+import { createInstance, type i18n as I18n } from "i18next";
+import type { StoreApi } from "zustand/vanilla";
+import { en } from "./en.ts";
+import { he } from "./he.ts";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+// Android still reports Hebrew by its old code.
+const HEBREW_CODES = ["he", "iw"];
+
+/** Speaks the phone's language until the user chooses one. */
+export function createI18n(phoneLanguage: string, choice: StoreApi<Language | null>): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: HEBREW_CODES.includes(phoneLanguage) ? "he" : "en",
+    resources: { en: { translation: en }, he: { translation: he } },
+    initAsync: false,
+    // Texts are drawn as text, never as HTML.
+    interpolation: { escapeValue: false },
+  });
+  // Texts write {{name, isolated}} for anything that a user typed.
+  i18n.services.formatter?.add("isolated", isolateName);
+  choice.subscribe((language) => language && void i18n.changeLanguage(language));
+  return i18n;
+}
+
+export function languageOf(i18n: I18n): Language {
+  return i18n.language === "he" ? "he" : "en";
+}

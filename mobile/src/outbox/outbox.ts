@@ -1,0 +1,68 @@
+import type { ClockState } from "@staff-clock/core/api/scans";
+import { SECOND_MS } from "@staff-clock/core/time";
+import type { StoreApi } from "zustand/vanilla";
+import type { Api } from "../api/api.ts";
+import type { Device } from "../device/device.ts";
+import type { Session } from "../session/session.ts";
+import type { Entry, StoredScan } from "./entries.ts";
+import type { LastKnown } from "./last-known.ts";
+import { predictState } from "./predict.ts";
+import { createQueue } from "./queue.ts";
+import { createSender, type Verdict } from "./sender.ts";
+
+/** How long an employee waits at the door for the server, before "Saved, will sync". */
+export const PATIENCE_MS = SECOND_MS;
+
+export interface Outbox {
+  store: StoreApi<Entry[]>;
+  load: () => Promise<void>;
+  /** The signed-in user's entries, oldest first. */
+  entries: () => Entry[];
+  /** The last known state in each workplace, plus the waiting scans. */
+  predictStates: () => ClockState[];
+  /** Stores the scan, then sends it. Resolves to null if the verdict does not come at once. */
+  submit: (scan: StoredScan) => Promise<Verdict | null>;
+  flush: () => Promise<void>;
+  dismiss: (id: string) => Promise<void>;
+}
+
+export function createOutbox(
+  { clock, outboxStore }: Device,
+  { api, session, lastKnown }: { api: Api; session: Session; lastKnown: LastKnown },
+): Outbox {
+  const queue = createQueue(outboxStore);
+  const awaited = new Map<string, (verdict: Verdict | null) => void>();
+  const nextWaiting = (): StoredScan | undefined => waitingScans()[0];
+  const flush = createSender({ api, clock, queue, lastKnown, nextWaiting, onVerdict: answer });
+
+  function entries(): Entry[] {
+    return queue.store.getState().filter(({ userId }) => userId === session.current()?.userId);
+  }
+
+  function waitingScans(): StoredScan[] {
+    return entries().filter((entry) => entry.kind === "scan");
+  }
+
+  function predictStates(): ClockState[] {
+    const known = lastKnown.get();
+    if (!known) return [];
+    const timing = { now: lastKnown.now(), serverAheadMs: known.serverAheadMs };
+    return known.workplaces.map((state) => predictState(state, waitingScans(), timing));
+  }
+
+  async function submit(scan: StoredScan): Promise<Verdict | null> {
+    await queue.put(scan);
+    const verdict = new Promise<Verdict | null>((resolve) => awaited.set(scan.id, resolve));
+    const cancelTimer = clock.after(PATIENCE_MS, () => answer(scan.id, null));
+    void flush().then(() => answer(scan.id, null));
+    return verdict.finally(cancelTimer);
+  }
+
+  function answer(scanId: string, verdict: Verdict | null): void {
+    awaited.get(scanId)?.(verdict);
+    awaited.delete(scanId);
+  }
+
+  const { store, load, remove: dismiss } = queue;
+  return { store, load, entries, predictStates, submit, flush, dismiss };
+}

@@ -1,0 +1,47 @@
+import type { ClockState, Intent } from "@staff-clock/core/api/scans";
+import { Refusal } from "@staff-clock/core/refusals";
+import { isDoubtful, openShiftAmong } from "@staff-clock/core/scan-table";
+import type { Services } from "../services.ts";
+import { predictDecision } from "./predict.ts";
+import type { Verdict } from "./sender.ts";
+
+export type ScanResult =
+  | Verdict
+  | { outcome: "double_tap"; workplaceId: string }
+  /** With no workplace if the phone does not know the tag. */
+  | { outcome: "saved"; workplaceId: string | undefined };
+
+/** What the Clock screen was showing when the tag was read. */
+interface Shown {
+  workplaceId: string;
+  intent: Intent;
+}
+
+/** Rejects only if the scan could not be stored. */
+export async function scanTag(
+  { device, session, lastKnown, outbox }: Services,
+  tagUid: string,
+  shown: Shown,
+): Promise<ScanResult> {
+  const userId = session.current()?.userId;
+  if (!userId) throw new Refusal("signed_out");
+
+  const now = lastKnown.now();
+  const state = outbox.predictStates().find(({ tagUids }) => tagUids.includes(tagUid));
+  const intent = state ? intentAt(state, shown, now) : shown.intent;
+  if (state && predictDecision(state, { intent, scannedAt: now }, now).outcome === "ignored") {
+    return { outcome: "double_tap", workplaceId: state.workplaceId };
+  }
+
+  const scan = { id: device.randomId(), userId, tagUid, intent, deviceTime: device.clock.now() };
+  const verdict = await outbox.submit({ kind: "scan", ...scan });
+  return verdict ?? { outcome: "saved", workplaceId: state?.workplaceId };
+}
+
+/** The button's intent was about the workplace on screen. The tag may pick another. */
+function intentAt(state: ClockState, shown: Shown, now: Date): Intent {
+  if (state.workplaceId === shown.workplaceId) return shown.intent;
+  const openShift = openShiftAmong(state.recentShifts);
+  // Closing a doubtful shift unasked could invent hours. Starting a new one cannot.
+  return openShift && !isDoubtful(openShift, now) ? "out" : "in";
+}

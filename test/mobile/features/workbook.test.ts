@@ -1,0 +1,94 @@
+import { reportsApi } from "@staff-clock/core/api/reports";
+import { buildWorkbook } from "@staff-clock/mobile/features/report/workbook/build-workbook.ts";
+import { createI18n } from "@staff-clock/mobile/i18n/i18n.ts";
+import { createStore } from "zustand/vanilla";
+import { aCafe, anEmployee } from "../../support/cafe.ts";
+import { at } from "../../support/clock.ts";
+import { readWorkbook } from "../../support/workbook.ts";
+
+async function exportOctober(cafe, language = "en") {
+  const report = reportsApi.get.schema.response[200].parse(await cafe.report());
+  const file = await buildWorkbook(
+    report,
+    createI18n(
+      language,
+      createStore(() => null),
+    ),
+  );
+  return { name: file.name, ...(await readWorkbook(file.bytes)) };
+}
+
+test("a shift is a row of real dates and numbers, in the workplace's wall-clock time", async () => {
+  const cafe = await aCafe();
+  await (await anEmployee(cafe)).work(at("06:00", "2026-10-01"), at("14:00", "2026-10-01"));
+
+  const { rowsOf } = await exportOctober(cafe);
+
+  expect(rowsOf("2026-10")).toEqual([
+    {
+      Employee: "Dana",
+      Date: new Date("2026-10-01T00:00Z"),
+      Start: new Date("2026-10-01T06:00Z"),
+      End: new Date("2026-10-01T14:00Z"),
+      Hours: 8,
+    },
+  ]);
+});
+
+test("22 shifts of 7 h 20 min are 161.33 on the totals sheet and summed over the rows", async () => {
+  const cafe = await aCafe();
+  const dana = await anEmployee(cafe);
+  for (let day = 10; day < 32; day += 1) {
+    await dana.work(at("08:00", `2026-10-${day}`), at("15:20", `2026-10-${day}`));
+  }
+
+  const { rowsOf } = await exportOctober(cafe);
+
+  expect(rowsOf("Totals")[0].Hours.toFixed(2)).toBe("161.33");
+  expect(
+    rowsOf("2026-10")
+      .reduce((sum, row) => sum + row.Hours, 0)
+      .toFixed(2),
+  ).toBe("161.33");
+});
+
+test.each(["=1+1", "<b>&amp;", "_x0041_"])(
+  "the name %s stays text, exactly as typed",
+  async (name) => {
+    const cafe = await aCafe();
+    await anEmployee(cafe, name);
+
+    expect((await exportOctober(cafe)).rowsOf("Totals")[0].Employee).toBe(name);
+  },
+);
+
+test("a shift across the clock change has a note", async () => {
+  const cafe = await aCafe();
+  await (await anEmployee(cafe)).work(at("20:00", "2026-10-24"), at("03:00", "2026-10-25"));
+
+  const [row] = (await exportOctober(cafe)).rowsOf("2026-10");
+
+  expect(row).toMatchObject({ Hours: 8, Notes: expect.stringContaining("clocks changed") });
+});
+
+test("every sheet has a bold, frozen header", async () => {
+  const { sheets } = await exportOctober(await aCafe());
+
+  for (const sheet of sheets) {
+    expect(sheet.getCell("A1").font.bold).toBe(true);
+    expect(sheet.views).toMatchObject([{ state: "frozen", ySplit: 1 }]);
+  }
+});
+
+test.each([
+  ["he", true],
+  ["en", false],
+])("in %s, right-to-left is %s on every sheet", async (language, rightToLeft) => {
+  const { sheets } = await exportOctober(await aCafe(), language);
+
+  for (const sheet of sheets) expect(sheet.views).toMatchObject([{ rightToLeft }]);
+});
+
+test("the file is named for the workplace and the month", async () => {
+  expect((await exportOctober(await aCafe())).name).toBe("Café Nona 2026-10.xlsx");
+});
