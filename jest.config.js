@@ -4,6 +4,7 @@ import expoPreset from "jest-expo/jest-preset.js";
 const ES_MODULES = [
   "kysely",
   "cookie",
+  "get-port",
   "jose",
   "pg-boss",
   "serialize-error",
@@ -13,6 +14,9 @@ const ES_MODULES = [
   "copy-anything",
   "is-what",
 ];
+
+// Far from Israel, so that any use of the machine's own zone shows up as a wrong time.
+process.env.TZ = "America/New_York";
 
 const shared = {
   globalSetup: "./test/support/create-template-database.ts",

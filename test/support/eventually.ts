@@ -4,8 +4,8 @@ const PATIENCE_MS = 10_000;
 const LOOK_EVERY_MS = 10;
 
 /** Repeats a check until it passes, for what arrives over a socket or from a worker. */
-export async function eventually(check) {
-  const giveUpAt = Date.now() + PATIENCE_MS;
+export async function eventually(check, patienceMs = PATIENCE_MS) {
+  const giveUpAt = Date.now() + patienceMs;
   for (;;) {
     try {
       return await check();

@@ -1,3 +1,4 @@
+import { createSigner } from "@staff-clock/server/auth/signer";
 import { buildServer } from "@staff-clock/server/build-server";
 import { openDatabase } from "@staff-clock/server/db/database";
 import { randomBytes } from "node:crypto";
@@ -17,7 +18,7 @@ export async function aDatabaseUrl(template = process.env.TEMPLATE_DATABASE) {
 }
 
 /** The real server on real PostgreSQL, with a clock to move, and its mail and log to read. */
-export async function aServer({ clock = aClock(), ...parts } = {}) {
+export async function aServer({ clock = aClock(), secret = SECRET, ...parts } = {}) {
   const databaseUrl = parts.databaseUrl ?? (await (databaseOfThisFile ??= aDatabaseUrl()));
   const db = openDatabase(databaseUrl);
   const mails = [];
@@ -25,7 +26,7 @@ export async function aServer({ clock = aClock(), ...parts } = {}) {
   const app = await buildServer({
     db,
     databaseUrl,
-    secret: SECRET,
+    signer: await createSigner(secret),
     clock,
     mailer: { send: async (mail) => void mails.push(mail) },
     log: { level: "info", stream: { write: (line) => logLines.push(line) } },

@@ -2,6 +2,7 @@ import { SECOND_MS } from "@staff-clock/core/time";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import { userInfo } from "node:os";
 import pg from "pg";
+import { preparingPool } from "./preparing-pool.ts";
 import type { Tables } from "./tables.ts";
 
 /** The database, or a transaction on it. */
@@ -19,7 +20,9 @@ export function openDatabase(databaseUrl: string): Db {
   // would end the process.
   pool.on("error", ignore);
   pool.on("connect", (client) => client.on("error", ignore));
-  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+
+  const dialect = new PostgresDialect({ pool: preparingPool(pool) });
+  return new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
 }
 
 export function connectionSettings(databaseUrl: string): pg.ClientConfig {

@@ -1,0 +1,51 @@
+import { systemClock, type Cancel } from "@staff-clock/core/clock";
+import type { Device, SharedFile, TagRead } from "@staff-clock/mobile/device/device.ts";
+import { DEMO_CAFE } from "../demo/cafe.ts";
+import { SketchMap } from "./sketch-map.tsx";
+import { surroundings } from "./surroundings.ts";
+import { tabOutboxStore, tabStorage } from "./tab-storage.ts";
+
+export function createBrowserDevice(): Device {
+  return {
+    clock: systemClock,
+    randomId: () => crypto.randomUUID(),
+    languageCode: new Intl.Locale(navigator.language).language,
+    network: {
+      serverUrl: String(process.env.EXPO_PUBLIC_SERVER_URL),
+      fetch: (url, init) => fetch(url, init),
+      openSocket: (url, protocols) => new WebSocket(url, protocols),
+      onChange: (listener) => onEvent("online", () => listener(true)),
+    },
+    onForegroundChange: (listener) => onEvent("focus", () => listener(true)),
+    secrets: tabStorage,
+    storage: tabStorage,
+    outboxStore: tabOutboxStore,
+    // The controls beside the phone stand in for the system's sheet.
+    nfc: { hasSystemSheet: true, readTag, openSettings: null },
+    location: { findCurrentPoint: async () => ({ lat: DEMO_CAFE.lat, lng: DEMO_CAFE.lng }) },
+    haptics: { play: (haptic) => console.info(`Haptic: ${haptic}`) },
+    sharing: { shareText: async (text) => alert(text), shareFile: download },
+    dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
+    AreaMap: SketchMap,
+  };
+}
+
+function onEvent(name: string, listener: () => void): Cancel {
+  window.addEventListener(name, listener);
+  return () => window.removeEventListener(name, listener);
+}
+
+function readTag(_prompt: string, signal: AbortSignal): Promise<TagRead> {
+  const read = new Promise<TagRead>((finishRead) => {
+    surroundings.setState({ finishRead });
+    signal.addEventListener("abort", () => finishRead({ result: "cancelled" }));
+  });
+  return read.finally(() => surroundings.setState({ finishRead: null }));
+}
+
+async function download({ name, mimeType, bytes }: SharedFile): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = name;
+  link.click();
+}

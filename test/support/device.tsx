@@ -1,0 +1,116 @@
+import { randomUUID } from "node:crypto";
+import { runInThisContext } from "node:vm";
+import { Platform, Pressable } from "react-native";
+import { TEL_AVIV } from "./cafe.ts";
+
+// Expo's Jest preset replaces both with stubs.
+const realFetch = runInThisContext("fetch");
+const RealWebSocket = runInThisContext("WebSocket");
+
+export const JAFFA = { lat: 32.0543, lng: 34.7522 };
+
+/** A phone's hardware. The test changes `world`, and reads there what the app did to it. */
+export function aDevice(server, { languageCode = "en", clockOffMs = 0 } = {}) {
+  const foreground = aSignal();
+  const connection = aSignal();
+  const world = {
+    online: true,
+    /** Stands between the phone and the server, to lose or answer requests. */
+    intercept: (_request, send) => send(),
+    requests: [],
+    /** What the next NFC read gives. With none, the read waits until it is cancelled. */
+    nextRead: null,
+    currentPoint: TEL_AVIV,
+    answerToQuestions: true,
+    questions: [],
+    haptics: [],
+    sharedTexts: [],
+    sharedFiles: [],
+    setForeground: foreground.emit,
+    setOnline(online) {
+      world.online = online;
+      connection.emit(online);
+    },
+  };
+
+  const device = {
+    clock: { ...server.clock, now: () => new Date(server.clock.now().getTime() + clockOffMs) },
+    randomId: randomUUID,
+    languageCode,
+    network: { ...aNetwork(server, world), onChange: connection.listen },
+    onForegroundChange: foreground.listen,
+    secrets: aStore(),
+    storage: aStore(),
+    outboxStore: anOutboxStore(),
+    nfc: anNfcReader(world),
+    location: { findCurrentPoint: async () => world.currentPoint },
+    haptics: { play: (haptic) => world.haptics.push(haptic) },
+    sharing: {
+      shareText: async (text) => void world.sharedTexts.push(text),
+      shareFile: async (file) => void world.sharedFiles.push(file),
+    },
+    dialogs: {
+      async confirm(question) {
+        world.questions.push(question);
+        return world.answerToQuestions;
+      },
+    },
+    AreaMap: ({ label, onMovePin }) => (
+      <Pressable role="button" aria-label={label} onPress={() => onMovePin(JAFFA)} />
+    ),
+  };
+  return { device, world };
+}
+
+function aNetwork(server, world) {
+  return {
+    serverUrl: server.url,
+    openSocket: (url, protocols) => new RealWebSocket(url, protocols),
+    async fetch(url, { signal, ...init }) {
+      if (!world.online) throw new TypeError("Network request failed");
+      const request = { path: url.slice(server.url.length), ...init };
+      world.requests.push(request);
+      const aborted = new Promise((_, reject) => signal.addEventListener("abort", reject));
+      return Promise.race([aborted, world.intercept(request, () => realFetch(url, init))]);
+    },
+  };
+}
+
+function anNfcReader(world) {
+  return {
+    hasSystemSheet: Platform.OS === "ios",
+    openSettings: null,
+    async readTag(_prompt, signal) {
+      world.readSignal = signal;
+      if (world.nextRead) return world.nextRead;
+      await new Promise((resolve) => signal.addEventListener("abort", resolve));
+      return { result: "cancelled" };
+    },
+  };
+}
+
+function aStore() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+function anOutboxStore() {
+  const { items, setItem, removeItem } = aStore();
+  return { readAll: async () => [...items.values()], put: setItem, remove: removeItem };
+}
+
+function aSignal() {
+  const listeners = new Set();
+  return {
+    emit: (value) => Array.from(listeners).forEach((listener) => listener(value)),
+    listen: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
