@@ -10,9 +10,11 @@ import { readLanguageCode } from "./language.ts";
 import { createLocation } from "./location.ts";
 import { createNetwork } from "./network.ts";
 import { createNfc } from "./nfc.ts";
+import { createNotifications } from "./notifications.ts";
 import { createOutboxStore } from "./outbox-store.ts";
 import { secrets } from "./secrets.ts";
 import { sharing } from "./sharing.ts";
+import { TimePicker } from "./time-picker.tsx";
 
 export function createNativeDevice(): Device {
   return {
@@ -26,9 +28,11 @@ export function createNativeDevice(): Device {
     outboxStore: createOutboxStore(),
     nfc: createNfc(),
     location: createLocation(systemClock),
+    notifications: createNotifications(Storage),
     haptics,
     sharing,
     dialogs,
     AreaMap,
+    TimePicker,
   };
 }
