@@ -7,6 +7,7 @@ const ES_MODULES = [
   "get-port",
   "jose",
   "pg-boss",
+  "expo-server-sdk",
   "serialize-error",
   "non-error",
   "fast-check",

@@ -1,6 +1,6 @@
 // A month is written "2026-10", a date "2026-10-05" and a time "08:00", in the workplace's zone.
 import { DateTime } from "luxon";
-import { addMs, DAY_MS, MINUTE_MS } from "./time.ts";
+import { addMs, DAY_MS, isSameTime, MINUTE_MS } from "./time.ts";
 import { zoneOffset } from "./zone-offset.ts";
 
 /** From its first instant up to, and not including, `until`. */
@@ -12,6 +12,14 @@ export interface Period {
 /** A Date whose UTC fields read as a clock on the wall does in that zone. */
 export function wallClock(instant: Date, zone: string): Date {
   return addMs(instant, zoneOffset(instant, zone) * MINUTE_MS);
+}
+
+/** When the clocks show this: twice in the hour they go back, and never in the hour they skip. */
+export function instantsShowing(wall: Date, zone: string): Date[] {
+  const offsets = [-DAY_MS, DAY_MS].map((ms) => zoneOffset(addMs(wall, ms), zone));
+  return [...new Set(offsets)]
+    .map((offset) => addMs(wall, -offset * MINUTE_MS))
+    .filter((instant) => isSameTime(wallClock(instant, zone), wall));
 }
 
 export function monthOf(instant: Date, zone: string): string {

@@ -36,6 +36,17 @@ export const REFUSALS = {
   time_in_future: { status: 422, message: "This time is in the future." },
   shift_too_long: { status: 422, message: "A shift lasts at most 24 hours." },
   shift_overlaps: { status: 409, message: "These times overlap another shift." },
+  time_required: { status: 422, message: "This time is required." },
+  nothing_changed: { status: 422, message: "These are the shift's times already." },
+  shift_voided: { status: 409, message: "This shift was voided." },
+  shift_closed: { status: 409, message: "This shift is already closed." },
+  cannot_stay_open: { status: 409, message: "There is an open or later shift, so give an end." },
+
+  reason_required: { status: 400, message: "A reason of at least 3 characters is required." },
+  reason_too_long: { status: 400, message: "A reason or comment has at most 500 characters." },
+  request_decided: { status: 409, message: "This request is already decided." },
+  request_superseded: { status: 409, message: "A newer request or an edit replaced this one." },
+  already_answered: { status: 409, message: "This is not waiting for an answer." },
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;
@@ -48,6 +59,8 @@ export interface RefusalDetails {
   /** The input that caused it, so that a form can show the message beside that field. */
   field?: string;
   otherShift?: { id: string; startAt: Date; endAt: Date | null };
+  /** The name of the manager who got there first. */
+  decidedBy?: string;
 }
 
 /** Thrown on the server to refuse a request, and on the phone when that reply arrives. */

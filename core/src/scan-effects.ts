@@ -1,4 +1,4 @@
-import type { Shift } from "./api/shifts.ts";
+import type { Shift, TimeSource } from "./api/shifts.ts";
 import { dropSeconds } from "./time.ts";
 
 type Owner = Pick<Shift, "id" | "workplaceId" | "memberId" | "displayName">;
@@ -9,12 +9,16 @@ interface Clocking {
 }
 
 export function shiftOpenedBy({ scannedAt, late }: Clocking, owner: Owner): Shift {
+  return { ...openShiftAt(dropSeconds(scannedAt), "tag", owner), startSyncedLate: late };
+}
+
+export function openShiftAt(startAt: Date, startSource: TimeSource, owner: Owner): Shift {
   return {
     ...owner,
     status: "open",
-    startAt: dropSeconds(scannedAt),
-    startSource: "tag",
-    startSyncedLate: late,
+    startAt,
+    startSource,
+    startSyncedLate: false,
     endAt: null,
     endSource: null,
     endSyncedLate: false,

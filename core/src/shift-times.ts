@@ -36,7 +36,7 @@ function checkOwnTimes({ startAt, endAt }: ShiftTimes, now: Date): Refusal | nul
   return null;
 }
 
-function checkOverlap(times: ShiftTimes, others: RecordedTimes[]): Refusal | null {
+export function checkOverlap(times: ShiftTimes, others: RecordedTimes[]): Refusal | null {
   const until = times.endAt ?? endOfFirstMinute(times);
   const other = others.find((each) => each.startAt < until && times.startAt < coveredUntil(each));
   if (!other) return null;

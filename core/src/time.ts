@@ -12,6 +12,14 @@ export function minutesBetween(from: Date, to: Date): number {
   return Math.floor(msBetween(from, to) / MINUTE_MS);
 }
 
+export function isSameTime(first: Date | null, second: Date | null): boolean {
+  return first?.getTime() === second?.getTime();
+}
+
+export function earlierOf(first: Date, second: Date): Date {
+  return first < second ? first : second;
+}
+
 export function addMs(instant: Date, ms: number): Date {
   return new Date(instant.getTime() + ms);
 }

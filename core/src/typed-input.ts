@@ -8,6 +8,8 @@ export const INVITE_SYMBOLS = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_NAME_LENGTH = 80;
+const MIN_REASON_LENGTH = 3;
+const MAX_REASON_LENGTH = 500;
 
 // Spaces, and the invisible marks that chat apps put around text copied from a Hebrew message.
 const BLANK = /[\s\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069]/;
@@ -52,6 +54,14 @@ export const nameSchema = z
   .overwrite(cleanText)
   .min(1, refusedAs("name_required"))
   .max(MAX_NAME_LENGTH, refusedAs("name_too_long"));
+
+/** A reason where none is required. */
+export const remarkSchema = z
+  .string(refusedAs("reason_required"))
+  .overwrite(cleanText)
+  .max(MAX_REASON_LENGTH, refusedAs("reason_too_long"));
+
+export const reasonSchema = remarkSchema.min(MIN_REASON_LENGTH, refusedAs("reason_required"));
 
 function isSteady(uid: string): boolean {
   if (UID_THAT_CHANGES_AT_EACH_READ.test(uid)) return false;

@@ -1,9 +1,8 @@
 import cors from "@fastify/cors";
 import { systemClock } from "@staff-clock/core/clock";
-import { createSigner } from "@staff-clock/server/auth/signer";
 import { buildServer } from "@staff-clock/server/build-server";
-import { openDatabase } from "@staff-clock/server/db/database";
 import { migrate } from "@staff-clock/server/db/migrate";
+import { openServices } from "@staff-clock/server/services";
 import { blame, exitWithOneLine } from "@staff-clock/server/start-failure";
 import { seedDemoCafe } from "../demo/seed.ts";
 import { createDatabase, listDatabases, urlOfDatabase } from "../local-database.ts";
@@ -22,17 +21,12 @@ async function start(): Promise<void> {
     blame("PostgreSQL cannot be reached; start it or set DATABASE_URL"),
   );
   const databaseUrl = urlOfDatabase(settings.DEV_DATABASE);
-  const db = openDatabase(databaseUrl);
-  await migrate(db);
+  await migrate(databaseUrl);
 
   const inbox = createInbox();
-  const services = {
-    db,
-    clock: systemClock,
-    mailer: inbox.mailer,
-    signer: await createSigner(SECRET),
-  };
-  const server = await buildServer({ ...services, databaseUrl, log: { level: "warn" } });
+  const { mailer, push } = inbox;
+  const services = await openServices({ databaseUrl, clock: systemClock, mailer, push }, SECRET);
+  const server = await buildServer(services, { level: "warn" });
   await server.register(cors, { origin: PREVIEW_ORIGIN, methods: METHODS });
   addDevRoutes(server, services, inbox);
 

@@ -1,25 +1,27 @@
 import { addAccountRoutes } from "./account/routes.ts";
+import { addApprovalRoutes } from "./approvals/routes.ts";
 import { addAuthRoutes } from "./auth/routes.ts";
+import { addChangeRoutes } from "./changes/routes.ts";
 import { createHttpServer, type Server } from "./http/create-http-server.ts";
 import { addHealthRoute } from "./http/health.ts";
 import type { LogSettings } from "./http/logging.ts";
 import { addMemberRoutes } from "./members/routes.ts";
+import { startPushWorkers } from "./notifications/push-worker.ts";
+import { addNotificationRoutes } from "./notifications/routes.ts";
 import { addReportRoutes } from "./reports/routes.ts";
+import { addRequestRoutes } from "./requests/routes.ts";
 import { addScanRoutes } from "./scans/routes.ts";
-import type { Services } from "./services.ts";
+import { closeServices, type Services } from "./services.ts";
 import { addShiftRoutes } from "./shifts/routes.ts";
 import { addStreamRoute } from "./stream/routes.ts";
 import { addTagRoutes } from "./tags/routes.ts";
 import { addWorkplaceRoutes } from "./workplaces/routes.ts";
 
-export interface ServerParts extends Services {
-  /** LISTEN needs a connection of its own. */
-  databaseUrl: string;
-  log: LogSettings;
-}
-
-export async function buildServer({ databaseUrl, log, ...services }: ServerParts): Promise<Server> {
+/** Closing the server closes its services too. */
+export async function buildServer(services: Services, log: LogSettings): Promise<Server> {
   const server = await createHttpServer(services, log);
+  server.addHook("onClose", () => closeServices(services));
+  services.jobs.on("error", (err) => server.log.error({ err }, "background work failed"));
 
   addHealthRoute(server, services);
   addAuthRoutes(server, services);
@@ -29,7 +31,13 @@ export async function buildServer({ databaseUrl, log, ...services }: ServerParts
   addTagRoutes(server, services);
   addScanRoutes(server, services);
   addShiftRoutes(server, services);
+  addRequestRoutes(server, services);
+  addChangeRoutes(server, services);
+  addApprovalRoutes(server, services);
+  addNotificationRoutes(server, services);
   addReportRoutes(server, services);
-  await addStreamRoute(server, services, databaseUrl);
+  await addStreamRoute(server, services);
+
+  await startPushWorkers(services, server.log);
   return server;
 }

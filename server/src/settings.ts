@@ -13,6 +13,7 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().regex(/\S@\S/, "must hold an e-mail address"),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number("must be a port number").int().min(0).max(MAX_PORT).default(DEFAULT_PORT),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,11 @@
-import { addMonths, dateOf, datesOfMonth, periodOfMonth, timeOf } from "@staff-clock/core/calendar";
+import {
+  addMonths,
+  dateOf,
+  datesOfMonth,
+  instantsShowing,
+  periodOfMonth,
+  timeOf,
+} from "@staff-clock/core/calendar";
 import * as fc from "fast-check";
 import { DateTime } from "luxon";
 
@@ -30,4 +37,12 @@ test.each([
   const ours = samples.map((instant) => `${dateOf(instant, ZONE)} ${timeOf(instant, ZONE)}`);
   const luxons = samples.map((instant) => DateTime.fromJSDate(instant, { zone: ZONE }));
   expect(ours).toEqual(luxons.map((time) => time.toFormat("yyyy-MM-dd HH:mm")));
+});
+
+test.each([
+  ["2026-10-05T08:00Z", ["2026-10-05T05:00Z"]],
+  ["2026-10-25T01:30Z", ["2026-10-24T22:30Z", "2026-10-24T23:30Z"]],
+  ["2026-03-27T02:30Z", []],
+])("the clocks show %s at %j", (wall, instants) => {
+  expect(instantsShowing(new Date(wall), ZONE)).toEqual(instants.map((text) => new Date(text)));
 });

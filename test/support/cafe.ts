@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import { at } from "./clock.ts";
 import { aServer, ok, requestsTo } from "./server.ts";
 
 export const TEL_AVIV = { lat: 32.0809, lng: 34.7806 };
@@ -33,6 +34,8 @@ export async function aCafe({ server, user, name = "Café Nona" } = {}) {
     ...cafe,
     manager: asMember(cafe, user, member.id),
     openShifts: () => ok(user.get(`${path}/open-shifts`)),
+    approvals: () => ok(user.get(`${path}/approvals`)),
+    shift: (shift) => ok(user.get(`/shifts/${shift.id}`)),
     report: (month = "2026-10") => ok(user.get(`${path}/reports/${month}`)),
   };
 }
@@ -49,6 +52,23 @@ export async function anEmployee(cafe, displayName = "Dana", user) {
   return asMember(cafe, user, id);
 }
 
+/** Dana's shift of 5 October from 08:00: closed if given an end. It is now 23:00. */
+export async function aCafeWithShift(endAt) {
+  const cafe = await aCafe();
+  const dana = await anEmployee(cafe);
+  const shift = endAt ? await dana.work(at("08:00"), endAt) : await dana.clockIn(at("08:00"));
+  cafe.clock.set(at("23:00"));
+  return { cafe, manager: cafe.manager, dana, shift };
+}
+
+/** The same, until 16:00, after which the manager moved its end to 15:00. */
+export async function aCafeWithEdit() {
+  const made = await aCafeWithShift(at("16:00"));
+  await ok(made.manager.edit(made.shift, { endAt: at("15:00"), reason: "Left early" }));
+  const [edit] = (await made.cafe.shift(made.shift)).changes;
+  return { ...made, edit };
+}
+
 /** The body of a live scan of the café's tag. */
 export function aScan(cafe, intent, changes) {
   const now = cafe.clock.now();
@@ -57,6 +77,7 @@ export function aScan(cafe, intent, changes) {
 }
 
 function asMember(cafe, user, memberId) {
+  const reason = "Forgot to scan";
   const scan = (intent, changes) => user.post("/scans", aScan(cafe, intent, changes));
 
   async function scanAt(time, intent) {
@@ -74,6 +95,24 @@ function asMember(cafe, user, memberId) {
       await scanAt(start, "in");
       return scanAt(end, "out");
     },
+    claim: (shift, endAt, more) => user.post(`/shifts/${shift.id}/exit-claim`, { endAt, ...more }),
+    request: (shift, times) => user.post(`/shifts/${shift.id}/requests`, { reason, ...times }),
+    requestShift: (startAt, endAt) =>
+      user.post(`/members/${memberId}/requests`, { startAt, endAt, reason }),
+    accept: (change) => user.post(`/changes/${change.id}/response`, { response: "accepted" }),
+    dispute: (change, comment = "I stayed later") =>
+      user.post(`/changes/${change.id}/response`, { response: "disputed", comment }),
+
+    approve: (request, more) =>
+      user.post(`/requests/${request.id}/decision`, { approve: true, ...more }),
+    reject: (request, more) =>
+      user.post(`/requests/${request.id}/decision`, { approve: false, reason, ...more }),
+    edit: (shift, times) => user.patch(`/shifts/${shift.id}`, { reason, ...times }),
+    add: (member, startAt, endAt = null) =>
+      user.post(`/members/${member.memberId}/shifts`, { startAt, endAt, reason }),
+    void: (shift) => user.post(`/shifts/${shift.id}/void`, { reason }),
+
+    inbox: () => ok(user.get(`/members/${memberId}/inbox`)),
     month: (month = "2026-10") => ok(user.get(`/members/${memberId}/months/${month}`)),
   };
 }

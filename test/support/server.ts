@@ -1,10 +1,10 @@
-import { createSigner } from "@staff-clock/server/auth/signer";
 import { buildServer } from "@staff-clock/server/build-server";
-import { openDatabase } from "@staff-clock/server/db/database";
+import { openServices } from "@staff-clock/server/services";
 import { randomBytes } from "node:crypto";
 import { createDatabase, urlOfDatabase } from "../../dev/local-database.ts";
 import { afterTest } from "./after-test.ts";
 import { aClock } from "./clock.ts";
+import { aPushChannel } from "./push.ts";
 
 export const SECRET = "a secret that only the tests know of";
 
@@ -20,31 +20,22 @@ export async function aDatabaseUrl(template = process.env.TEMPLATE_DATABASE) {
 /** The real server on real PostgreSQL, with a clock to move, and its mail and log to read. */
 export async function aServer({ clock = aClock(), secret = SECRET, ...parts } = {}) {
   const databaseUrl = parts.databaseUrl ?? (await (databaseOfThisFile ??= aDatabaseUrl()));
-  const db = openDatabase(databaseUrl);
   const mails = [];
   const logLines = [];
-  const app = await buildServer({
-    db,
-    databaseUrl,
-    signer: await createSigner(secret),
-    clock,
-    mailer: { send: async (mail) => void mails.push(mail) },
-    log: { level: "info", stream: { write: (line) => logLines.push(line) } },
-    ...parts,
-  });
+  const mailer = { send: async (mail) => void mails.push(mail) };
+  const push = aPushChannel();
+  const services = await openServices({ databaseUrl, clock, mailer, push, ...parts }, secret);
+  const app = await buildServer(services, { stream: { write: (line) => logLines.push(line) } });
   const url = await app.listen({ host: "127.0.0.1", port: 0 });
   afterTest(async () => {
     app.server.closeAllConnections();
     await app.close();
-    await db.destroy();
   });
 
   return {
     app,
     url,
-    db,
-    databaseUrl,
-    clock,
+    ...services,
     mails,
     logLines,
     ...requestsTo(app),

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { refusedAs } from "../refusals.ts";
+import { dropSeconds } from "../time.ts";
 
 /** One route of the API, in the shape that Fastify registers and the phone calls. */
 export interface Endpoint<Params = unknown, Body = unknown, Reply = unknown> {
@@ -31,6 +32,9 @@ export const instantSchema = z.codec(
   { decode: (text) => new Date(text), encode: (date) => date.toISOString() },
 );
 
+/** Shift times are whole minutes. */
+export const minuteSchema = instantSchema.overwrite(dropSeconds);
+
 export const idSchema = z.guid().toLowerCase();
 export const monthSchema = z
   .string(refusedAs("month_invalid"))
@@ -44,6 +48,7 @@ export const refusalReplySchema = z.object({
   code: z.string(),
   message: z.string(),
   field: z.string().optional(),
+  decidedBy: z.string().optional(),
   otherShift: z
     .object({ id: idSchema, startAt: instantSchema, endAt: instantSchema.nullable() })
     .optional(),

@@ -3,7 +3,15 @@ import { idSchema, instantSchema, monthParams, monthSchema, type Endpoint } from
 import { shiftSchema } from "./shifts.ts";
 
 /** What an accountant should know about a shift. */
-const shiftNoteSchema = z.enum(["start_synced_late", "end_synced_late", "clock_change"]);
+const shiftNoteSchema = z.enum([
+  "start_synced_late",
+  "end_synced_late",
+  "start_by_hand",
+  "end_by_hand",
+  "disputed",
+  "self_approved",
+  "clock_change",
+]);
 export type ShiftNote = z.infer<typeof shiftNoteSchema>;
 
 const reportShiftSchema = z.object({
@@ -28,10 +36,17 @@ export type ReportMember = z.infer<typeof reportMemberSchema>;
 
 /** Hours that the totals leave out, or that may yet change. */
 const warningSchema = z.object({
-  kind: z.enum(["open_shift", "needs_exit_time"]),
+  kind: z.enum([
+    "open_shift",
+    "needs_exit_time",
+    "pending_shift",
+    "pending_correction",
+    "open_dispute",
+  ]),
   memberId: idSchema,
   displayName: z.string(),
-  shiftId: idSchema,
+  /** Null for a request for a missing shift. */
+  shiftId: idSchema.nullable(),
   at: instantSchema,
 });
 export type Warning = z.infer<typeof warningSchema>;

@@ -1,5 +1,8 @@
 import * as z from "zod";
-import { idParams, idSchema, instantSchema, type Endpoint } from "./endpoint.ts";
+import { reasonSchema } from "../typed-input.ts";
+import { changeSchema } from "./changes.ts";
+import { idParams, idSchema, instantSchema, minuteSchema, type Endpoint } from "./endpoint.ts";
+import { requestSchema } from "./requests.ts";
 
 export const shiftSchema = z.object({
   id: idSchema,
@@ -32,8 +35,23 @@ const clockEventSchema = z.object({
 });
 export type ClockEvent = z.infer<typeof clockEventSchema>;
 
-const shiftDetailSchema = shiftSchema.extend({ events: z.array(clockEventSchema) });
+const shiftDetailSchema = shiftSchema.extend({
+  events: z.array(clockEventSchema),
+  requests: z.array(requestSchema),
+  changes: z.array(changeSchema),
+});
 export type ShiftDetail = z.infer<typeof shiftDetailSchema>;
+
+/** A time that is left out stays as it is. A null end opens a closed shift again. */
+const shiftEditSchema = z.object({
+  startAt: minuteSchema.optional(),
+  endAt: minuteSchema.nullish(),
+  reason: reasonSchema,
+});
+export type ShiftEdit = z.infer<typeof shiftEditSchema>;
+
+const newShiftSchema = shiftEditSchema.extend({ startAt: minuteSchema });
+export type NewShift = z.infer<typeof newShiftSchema>;
 
 export const shiftsApi = {
   listOpen: {
@@ -49,9 +67,39 @@ export const shiftsApi = {
     method: "GET",
     url: "/shifts/:id",
     schema: {
-      summary: "A shift with its scans",
+      summary: "A shift with its scans, requests and log, each oldest first",
       params: idParams,
       response: { 200: shiftDetailSchema },
+    },
+  },
+  edit: {
+    method: "PATCH",
+    url: "/shifts/:id",
+    schema: {
+      summary: "Change a shift's times; giving an end closes it",
+      params: idParams,
+      body: shiftEditSchema,
+      response: { 200: shiftSchema },
+    },
+  },
+  add: {
+    method: "POST",
+    url: "/members/:id/shifts",
+    schema: {
+      summary: "Add a shift; a null end leaves it open",
+      params: idParams,
+      body: newShiftSchema,
+      response: { 200: shiftSchema },
+    },
+  },
+  void: {
+    method: "POST",
+    url: "/shifts/:id/void",
+    schema: {
+      summary: "Keep a shift on record, counting for nothing",
+      params: idParams,
+      body: z.object({ reason: reasonSchema }),
+      response: { 200: shiftSchema },
     },
   },
 } satisfies Record<string, Endpoint>;

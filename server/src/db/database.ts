@@ -25,7 +25,9 @@ export function openDatabase(databaseUrl: string): Db {
   return new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
 }
 
-export function connectionSettings(databaseUrl: string): pg.ClientConfig {
+export function connectionSettings(
+  databaseUrl: string,
+): Pick<pg.ClientConfig, "connectionString" | "connectionTimeoutMillis" | "keepAlive"> {
   return {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

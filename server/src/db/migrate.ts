@@ -2,14 +2,15 @@ import { sql } from "kysely";
 import { Migrator, type Migration } from "kysely/migration";
 import { readdir, readFile } from "node:fs/promises";
 import { basename, join } from "node:path";
-import type { Db } from "./database.ts";
+import { openDatabase } from "./database.ts";
 
 const FOLDER = join(import.meta.dirname, "migrations");
 
 /** Safe when several servers start at once: the Migrator takes a lock. */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(databaseUrl: string): Promise<void> {
+  const db = openDatabase(databaseUrl);
   const migrator = new Migrator({ db, provider: { getMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migrator.migrateToLatest().finally(() => db.destroy());
   if (error) throw error;
 }
 

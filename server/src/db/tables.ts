@@ -1,6 +1,9 @@
+import type { Change } from "@staff-clock/core/api/changes";
 import type { Member } from "@staff-clock/core/api/members";
+import type { CorrectionRequest } from "@staff-clock/core/api/requests";
 import type { Intent, ScanReply } from "@staff-clock/core/api/scans";
 import type { ShiftStatus, TimeSource } from "@staff-clock/core/api/shifts";
+import type { Language } from "@staff-clock/core/language";
 import type { RefusalCode } from "@staff-clock/core/refusals";
 import type { Generated } from "kysely";
 
@@ -24,6 +27,11 @@ export interface Tables {
     userId: string;
     createdAt: Date;
     lastUsedAt: Date;
+  };
+  phones: {
+    pushToken: string;
+    signInId: string;
+    language: Language;
   };
   workplaces: {
     id: Generated<string>;
@@ -86,6 +94,46 @@ export interface Tables {
     deviceTime: Date;
     serverTime: Date;
     scannedAt: Date;
+  };
+  correctionRequests: {
+    id: Generated<string>;
+    kind: CorrectionRequest["kind"];
+    workplaceId: string;
+    byMember: string;
+    shiftId: string | null;
+    proposedStart: Date | null;
+    proposedEnd: Date | null;
+    reason: string | null;
+    createdAt: Date;
+    state: Generated<CorrectionRequest["state"]>;
+    decidedBy: string | null;
+    decisionReason: string | null;
+    decidedAt: Date | null;
+  };
+  requestDetails: CorrectionRequest & { position: string };
+  auditEntries: {
+    id: Generated<string>;
+    position: Generated<string>;
+    changeId: string;
+    action: Change["action"];
+    shiftId: string;
+    workplaceId: string;
+    memberId: string;
+    actorMember: string;
+    field: "start_at" | "end_at" | "status" | null;
+    oldValue: string | null;
+    newValue: string | null;
+    reason: string | null;
+    createdAt: Date;
+    employeeResponse: Generated<Change["employeeResponse"]>;
+    employeeComment: string | null;
+    respondedAt: Date | null;
+    awaitsAnswer: Generated<boolean>;
+  };
+  openDisputes: {
+    changeId: string;
+    shiftId: string;
+    workplaceId: string;
   };
   scans: {
     id: string;

@@ -9,20 +9,28 @@ import type { Services } from "../services.ts";
 
 /** For each kind of record that a route's `:id` can name: its workplace, and whose it is. */
 const RECORDS = {
-  workplace: sql`select id, id as workplace_id, null as owner_id from workplaces`,
-  tag: sql`select id, workplace_id, null as owner_id from tags`,
+  workplace: sql`select id, id as workplace_id, null::uuid as owner_id from workplaces`,
+  tag: sql`select id, workplace_id, null::uuid as owner_id from tags`,
   member: sql`select id, workplace_id, id as owner_id from members`,
   shift: sql`select id, workplace_id, member_id as owner_id from shifts`,
+  request: sql`select id, workplace_id, by_member as owner_id from correction_requests`,
+  change: sql`select change_id as id, workplace_id, member_id as owner_id from audit_entries`,
 };
 
 export const IS_MANAGER = sql<boolean>`(members.role = 'manager' and members.status = 'active')`;
 
 /** A manager is an active one of the record's workplace. An owner may have been removed. */
-type Standing = "manager" | "owner";
+type Standing = "manager" | "owner" | "activeOwner";
 
 interface RecordRule {
   record: keyof typeof RECORDS;
   allow: Standing[];
+}
+
+/** The caller as a member of the record's workplace, and the member whose record it is. */
+export interface Grant {
+  actorId: string;
+  ownerId: string | null;
 }
 
 declare module "fastify" {
@@ -31,12 +39,14 @@ declare module "fastify" {
   }
   interface FastifyRequest {
     caller: Caller | null;
+    grant: Grant | null;
   }
 }
 
 /** Every route declares who may call it, in `config.access`. One that does not stops the start. */
 export function enforceAccess(server: FastifyInstance, services: Services): void {
   server.decorateRequest("caller", null);
+  server.decorateRequest("grant", null);
 
   server.addHook("onRoute", ({ method, url, config }) => {
     // OPTIONS reads and changes nothing.
@@ -54,7 +64,7 @@ export function enforceAccess(server: FastifyInstance, services: Services): void
     const { access } = request.routeOptions.config;
     if (typeof access !== "object") return;
     const { id } = idParams.parse(request.params);
-    await checkRecord(services.db, callerOf(request), access, id);
+    request.grant = await checkRecord(services.db, callerOf(request), access, id);
   });
 }
 
@@ -68,11 +78,14 @@ function tokenOf({ headers }: FastifyRequest): string {
   return /^bearer[, ]+(\S+)$/i.exec(credentials)?.[1] ?? "";
 }
 
-async function checkRecord(db: Db, caller: Caller, rule: RecordRule, id: string): Promise<void> {
-  const { rows } = await sql<Record<Standing, boolean | null>>`
+async function checkRecord(db: Db, caller: Caller, rule: RecordRule, id: string): Promise<Grant> {
+  const { rows } = await sql<Grant & Record<Standing, boolean | null>>`
     select
       ${IS_MANAGER} as manager,
-      members.id = record.owner_id::uuid as owner
+      members.id = owner_id as owner,
+      members.id = owner_id and members.status = 'active' as active_owner,
+      members.id as actor_id,
+      owner_id
     from (${RECORDS[rule.record]}) as record
     join members on members.workplace_id = record.workplace_id
     where record.id = ${id} and members.user_id = ${caller.userId}
@@ -82,4 +95,5 @@ async function checkRecord(db: Db, caller: Caller, rule: RecordRule, id: string)
   // A stranger cannot tell another workplace's record from one that does not exist.
   if (!member) throw new Refusal("not_found");
   if (!rule.allow.some((standing) => member[standing])) throw new Refusal("not_allowed");
+  return member;
 }

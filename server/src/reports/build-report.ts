@@ -4,31 +4,37 @@ import type { Shift } from "@staff-clock/core/api/shifts";
 import { periodOfMonth, type Period } from "@staff-clock/core/calendar";
 import { minutesBetween } from "@staff-clock/core/time";
 import { groupBy, sumBy } from "es-toolkit";
+import { listOpenDisputes } from "../changes/find-changes.ts";
 import type { Db } from "../db/database.ts";
 import { byName, MEMBER_COLUMNS } from "../members/list-staff.ts";
+import { listPendingRequests } from "../requests/find-requests.ts";
 import { listShiftsIn } from "../shifts/find-shifts.ts";
 import { findWorkplace } from "../workplaces/find-workplace.ts";
-import { notesOn } from "./shift-notes.ts";
+import { findLogMarks, notesOn, type LogMarks } from "./shift-notes.ts";
 import { isClosed, totalsOf, type ClosedShift } from "./totals.ts";
-import { warningsAbout } from "./warnings.ts";
+import { warningsFor } from "./warnings.ts";
 
 type DatedMember = Member & { createdAt: Date };
 
 export async function buildReport(db: Db, workplaceId: string, month: string): Promise<Report> {
   const { name: workplaceName, timezone } = await findWorkplace(db, workplaceId);
   const period = periodOfMonth(month, timezone);
-  const [everyone, shifts] = await Promise.all([
+  const [everyone, shifts, marks, requests, disputes] = await Promise.all([
     listMembers(db, workplaceId),
     listShiftsIn(db, period, { workplaceId }),
+    findLogMarks(db, workplaceId, period),
+    listPendingRequests(db, { workplaceId }),
+    listOpenDisputes(db, workplaceId),
   ]);
 
   const shiftsByMember = groupBy(shifts, (shift) => shift.memberId);
   const members = everyone
     .filter((member) => member.id in shiftsByMember || isEmployeeDuring(period, member))
     .toSorted(byName)
-    .map((member) => reportOn(member, shiftsByMember[member.id] ?? [], timezone));
+    .map((member) => reportOn(member, shiftsByMember[member.id] ?? [], marks, timezone));
   const minutes = sumBy(members, (member) => member.minutes);
-  return { month, workplaceName, timezone, members, minutes, warnings: warningsAbout(shifts) };
+  const warnings = warningsFor(period, { shifts, requests, disputes });
+  return { month, workplaceName, timezone, members, minutes, warnings };
 }
 
 function listMembers(db: Db, workplaceId: string): Promise<DatedMember[]> {
@@ -44,14 +50,19 @@ function isEmployeeDuring({ until }: Period, member: DatedMember): boolean {
   return member.role === "employee" && member.status !== "removed" && member.createdAt < until;
 }
 
-function reportOn({ id, displayName }: Member, shifts: Shift[], zone: string): ReportMember {
+function reportOn(
+  { id, displayName }: Member,
+  shifts: Shift[],
+  marks: LogMarks,
+  zone: string,
+): ReportMember {
   const { daysWorked, minutes } = totalsOf(shifts, zone);
-  const rows = shifts.filter(isClosed).map((shift) => rowFor(shift, zone));
+  const rows = shifts.filter(isClosed).map((shift) => rowFor(shift, marks, zone));
   return { memberId: id, displayName, daysWorked, minutes, shifts: rows };
 }
 
-function rowFor(shift: ClosedShift, zone: string): ReportShift {
+function rowFor(shift: ClosedShift, marks: LogMarks, zone: string): ReportShift {
   const { id, startAt, endAt } = shift;
   const minutes = minutesBetween(startAt, endAt);
-  return { id, startAt, endAt, minutes, notes: notesOn(shift, zone) };
+  return { id, startAt, endAt, minutes, notes: notesOn(shift, marks, zone) };
 }

@@ -1,6 +1,7 @@
 import type { MemberMonth } from "@staff-clock/core/api/reports";
 import { datesOfMonth, periodOfMonth } from "@staff-clock/core/calendar";
 import type { Db } from "../db/database.ts";
+import { findMember } from "../members/find-member.ts";
 import { listShiftsIn } from "../shifts/find-shifts.ts";
 import { totalsOf } from "./totals.ts";
 
@@ -9,12 +10,7 @@ export async function findMemberMonth(
   memberId: string,
   month: string,
 ): Promise<MemberMonth> {
-  const { displayName, timezone } = await db
-    .selectFrom("members")
-    .innerJoin("workplaces", "workplaces.id", "members.workplaceId")
-    .select(["displayName", "timezone"])
-    .where("members.id", "=", memberId)
-    .executeTakeFirstOrThrow();
+  const { displayName, timezone } = await findMember(db, memberId);
   const shifts = await listShiftsIn(db, periodOfMonth(month, timezone), { memberId });
 
   const { daysWorked, minutes, minutesByDate } = totalsOf(shifts, timezone);

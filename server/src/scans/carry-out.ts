@@ -55,7 +55,7 @@ async function stopWithNoEnd(transaction: Db, shift: Shift): Promise<void> {
 }
 
 function clockIn(db: Db, scan: ArrivedScan, scanner: Scanner): Effect {
-  const { id: memberId, workplaceId, displayName } = scanner;
+  const { memberId, workplaceId, displayName } = scanner;
   const shift = shiftOpenedBy(scan, { id: randomUUID(), workplaceId, memberId, displayName });
   const event = eventInsert(db, scan, scanner, shift);
   return { shift, writes: [shiftInsert(db, shift, scan.serverTime), event] };

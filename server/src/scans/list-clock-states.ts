@@ -21,7 +21,7 @@ async function findState(services: Services, member: Membership): Promise<ClockS
   const [tags, lastClockedAt, recentShifts, monthShifts] = await Promise.all([
     member.status === "active" ? listTags(services, workplaceId) : [],
     findLastClockedAt(db, member.id),
-    listRecentShifts(db, { id: member.id, workplaceId }),
+    listRecentShifts(db, { memberId: member.id, workplaceId }),
     listShiftsIn(db, periodOfMonth(monthOf(now, timezone), timezone), { memberId: member.id }),
   ]);
 

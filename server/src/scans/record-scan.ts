@@ -39,7 +39,7 @@ async function judge(transaction: Db, scan: ArrivedScan): Promise<Verdict> {
   const decision = decideScan(scan, facts, scan.serverTime);
 
   const { verdict, writes } = await carryOut(transaction, decision, scan, scanner);
-  writes.push(verdictWrite(transaction, scan, scanner?.id, verdict));
+  writes.push(verdictWrite(transaction, scan, scanner?.memberId, verdict));
   await writeTogether(transaction, writes);
   return verdict;
 }

@@ -2,13 +2,11 @@ import type { Member } from "@staff-clock/core/api/members";
 import type { Scan } from "@staff-clock/core/api/scans";
 import type { ScanFacts } from "@staff-clock/core/scan-table";
 import type { Db } from "../db/database.ts";
+import type { Owner } from "../members/under-lock.ts";
 import { listRecentShifts } from "../shifts/find-shifts.ts";
 
 /** The member whom a tag picks out for a user, with that tag. */
-export interface Scanner {
-  id: string;
-  workplaceId: string;
-  displayName: string;
+export interface Scanner extends Owner {
   status: Member["status"];
   tagId: string;
   tagActive: boolean;
@@ -30,7 +28,7 @@ export function lockScanner(
   return transaction
     .selectFrom("tags")
     .innerJoin("members", "members.workplaceId", "tags.workplaceId")
-    .select(["members.id", "members.workplaceId", "displayName", "status"])
+    .select(["members.id as memberId", "members.workplaceId", "displayName", "status"])
     .select(["tags.id as tagId", "tags.active as tagActive"])
     .where("uid", "=", tagUid)
     .where("userId", "=", userId)
@@ -42,7 +40,7 @@ export async function readScanFacts(transaction: Db, scanner: Scanner): Promise<
   return {
     tagActive: scanner.tagActive,
     memberRemoved: scanner.status !== "active",
-    lastClockedAt: await findLastClockedAt(transaction, scanner.id),
+    lastClockedAt: await findLastClockedAt(transaction, scanner.memberId),
     heldScans: [],
     recentShifts: await listRecentShifts(transaction, scanner),
   };

@@ -4,7 +4,10 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { Tables } from "../db/tables.ts";
 
-export const SHIFT_COLUMNS = [
+type Whose = { workplaceId: string } | { memberId: string };
+type ShiftQuery = SelectQueryBuilder<Tables, "shifts" | "members", Shift>;
+
+const SHIFT_COLUMNS = [
   "shifts.id",
   "shifts.workplaceId",
   "shifts.memberId",
@@ -33,32 +36,42 @@ export function listOpenShifts(db: Db, workplaceId: string): Promise<Shift[]> {
 /** The member's open shift and all after it; with none open, the latest one. */
 export function listRecentShifts(
   db: Db,
-  member: { id: string; workplaceId: string },
+  { workplaceId, memberId }: Pick<Shift, "workplaceId" | "memberId">,
 ): Promise<Shift[]> {
   const earliestStart = sql<Date>`coalesce(
     (select start_at from shifts
-      where workplace_id = ${member.workplaceId} and member_id = ${member.id} and status = 'open'),
-    (select max(start_at) from shifts where member_id = ${member.id} and status <> 'voided')
+      where workplace_id = ${workplaceId} and member_id = ${memberId} and status = 'open'),
+    (select max(start_at) from shifts where member_id = ${memberId} and status <> 'voided')
   )`;
   return selectShifts(db)
-    .where("memberId", "=", member.id)
+    .where("memberId", "=", memberId)
     .where("shifts.status", "<>", "voided")
     .where("startAt", ">=", earliestStart)
     .execute();
 }
 
 /** A shift belongs to the period in which it started. */
-export function listShiftsIn(
-  db: Db,
-  { from, until }: Period,
-  whose: { workplaceId: string } | { memberId: string },
-): Promise<Shift[]> {
-  const shifts = selectShifts(db).where("startAt", ">=", from).where("startAt", "<", until);
-  if ("memberId" in whose) return shifts.where("memberId", "=", whose.memberId).execute();
-  return shifts.where("shifts.workplaceId", "=", whose.workplaceId).execute();
+export function listShiftsIn(db: Db, { from, until }: Period, whose: Whose): Promise<Shift[]> {
+  return selectShiftsOf(db, whose)
+    .where("startAt", ">=", from)
+    .where("startAt", "<", until)
+    .execute();
 }
 
-function selectShifts(db: Db): SelectQueryBuilder<Tables, "shifts" | "members", Shift> {
+/** Stopped, and with no pending claim. */
+export function listShiftsNeedingExit(db: Db, whose: Whose): Promise<Shift[]> {
+  return selectShiftsOf(db, whose)
+    .where("shifts.status", "=", sql.lit("pending_exit"))
+    .where("claimedEndAt", "is", null)
+    .execute();
+}
+
+function selectShiftsOf(db: Db, whose: Whose): ShiftQuery {
+  if ("memberId" in whose) return selectShifts(db).where("memberId", "=", whose.memberId);
+  return selectShifts(db).where("shifts.workplaceId", "=", whose.workplaceId);
+}
+
+function selectShifts(db: Db): ShiftQuery {
   return db
     .selectFrom("shifts")
     .innerJoin("members", "members.id", "shifts.memberId")

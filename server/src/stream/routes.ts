@@ -8,15 +8,11 @@ import type { Server } from "../http/create-http-server.ts";
 import type { Services } from "../services.ts";
 import { createAudience, send, type Audience, type Viewer } from "./audience.ts";
 
-export async function addStreamRoute(
-  server: Server,
-  services: Services,
-  databaseUrl: string,
-): Promise<void> {
+export async function addStreamRoute(server: Server, services: Services): Promise<void> {
   const audiences = new Map<string, Audience>();
   const onError = (err: unknown): void => server.log.error({ err }, "live stream failed");
 
-  const stopListening = await listen(databaseUrl, {
+  const stopListening = await listen(services.databaseUrl, {
     channel: "workplace_changed",
     onPayload: (workplaceId) => audiences.get(workplaceId)?.refresh(),
     onReconnect: () => audiences.forEach((audience) => audience.refresh()),

@@ -24,6 +24,15 @@ create table sign_ins (
 );
 create index on sign_ins (user_id);
 
+-- A push token hangs on a sign-in and not on a member, so that signing out takes it away,
+-- and a person's two phones both get their notifications.
+create table phones (
+  push_token text primary key,
+  sign_in_id uuid not null references sign_ins on delete cascade,
+  language text not null check (language in ('he', 'en'))
+);
+create index on phones (sign_in_id);
+
 create table workplaces (
   id uuid primary key default gen_random_uuid(),
   name text not null check (char_length(name) between 1 and 80),

@@ -41,6 +41,8 @@ create table shifts (
 create unique index one_open_shift on shifts (workplace_id, member_id) where status = 'open';
 create index on shifts (member_id, start_at);
 create index on shifts (workplace_id, start_at);
+create index on shifts (workplace_id) where status = 'pending_exit';
+create index on shifts (member_id) where status = 'pending_exit';
 
 create table clock_events (
   id uuid primary key default gen_random_uuid(),

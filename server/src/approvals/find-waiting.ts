@@ -1,0 +1,27 @@
+import type { Approvals, Inbox } from "@staff-clock/core/api/approvals";
+import { addMs, DAY_MS } from "@staff-clock/core/time";
+import { listOpenDisputes, listUnansweredEdits } from "../changes/find-changes.ts";
+import { listPendingOrRejectedSince, listPendingRequests } from "../requests/find-requests.ts";
+import type { Services } from "../services.ts";
+import { listShiftsNeedingExit } from "../shifts/find-shifts.ts";
+
+// A push may never arrive, so the Clock screen tells of a rejection too.
+const REJECTION_SHOWS_FOR_MS = 3 * DAY_MS;
+
+export async function findApprovals({ db }: Services, workplaceId: string): Promise<Approvals> {
+  const [requests, disputes, shiftsNeedingExit] = await Promise.all([
+    listPendingRequests(db, { workplaceId }),
+    listOpenDisputes(db, workplaceId),
+    listShiftsNeedingExit(db, { workplaceId }),
+  ]);
+  return { requests, disputes, shiftsNeedingExit };
+}
+
+export async function findInbox({ db, clock }: Services, memberId: string): Promise<Inbox> {
+  const [unansweredEdits, shiftsNeedingExit, requests] = await Promise.all([
+    listUnansweredEdits(db, memberId),
+    listShiftsNeedingExit(db, { memberId }),
+    listPendingOrRejectedSince(db, memberId, addMs(clock.now(), -REJECTION_SHOWS_FOR_MS)),
+  ]);
+  return { unansweredEdits, shiftsNeedingExit, requests };
+}

@@ -1,0 +1,30 @@
+import type { Shift } from "@staff-clock/core/api/shifts";
+import type { PgBoss } from "pg-boss";
+import type { Db } from "../db/database.ts";
+import type { Services } from "../services.ts";
+
+export type Owner = Pick<Shift, "workplaceId" | "memberId" | "displayName">;
+
+/** A transaction that holds the lock on the member whose records it writes. */
+export interface Locked {
+  db: Db;
+  jobs: PgBoss;
+  now: Date;
+  owner: Owner;
+}
+
+export function underLock<Result>(
+  { db, jobs, clock }: Services,
+  memberId: string,
+  write: (locked: Locked) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    const owner = await transaction
+      .selectFrom("members")
+      .select(["workplaceId", "id as memberId", "displayName"])
+      .where("id", "=", memberId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    return write({ db: transaction, jobs, now: clock.now(), owner });
+  });
+}

@@ -1,0 +1,46 @@
+import type { Language } from "@staff-clock/core/language";
+import type { Db } from "../db/database.ts";
+import { IS_MANAGER } from "../http/access.ts";
+
+interface Phone {
+  pushToken: string;
+  language: Language;
+}
+
+/** A token belongs to whoever signed in on that phone last. */
+export async function registerPhone(
+  db: Db,
+  signInId: string,
+  { pushToken, language }: Phone,
+): Promise<void> {
+  await db
+    .deleteFrom("phones")
+    .where("signInId", "=", signInId)
+    .where("pushToken", "<>", pushToken)
+    .execute();
+  await db
+    .insertInto("phones")
+    .values({ pushToken, signInId, language })
+    .onConflict((conflict) => conflict.column("pushToken").doUpdateSet({ signInId, language }))
+    .execute();
+}
+
+export async function forgetPhone(db: Db, pushToken: string): Promise<void> {
+  await db.deleteFrom("phones").where("pushToken", "=", pushToken).execute();
+}
+
+/** The member's own phones, or those of the workplace's other managers. */
+export function listPhones(
+  db: Db,
+  whose: "employee" | "managers",
+  { workplaceId, memberId }: { workplaceId: string; memberId: string },
+): Promise<Phone[]> {
+  const phones = db
+    .selectFrom("members")
+    .innerJoin("signIns", "signIns.userId", "members.userId")
+    .innerJoin("phones", "phones.signInId", "signIns.id")
+    .select(["pushToken", "language"])
+    .where("workplaceId", "=", workplaceId);
+  if (whose === "employee") return phones.where("members.id", "=", memberId).execute();
+  return phones.where(IS_MANAGER).where("members.id", "<>", memberId).execute();
+}

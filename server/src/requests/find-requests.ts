@@ -1,0 +1,50 @@
+import { requestSchema, type CorrectionRequest } from "@staff-clock/core/api/requests";
+import { sql, type SelectQueryBuilder } from "kysely";
+import type { Db } from "../db/database.ts";
+import type { Tables } from "../db/tables.ts";
+
+const LATEST_REQUESTS = 50;
+
+export function findRequest(db: Db, id: string): Promise<CorrectionRequest> {
+  return selectRequests(db).where("id", "=", id).executeTakeFirstOrThrow();
+}
+
+export function listRequestsOn(db: Db, shiftId: string): Promise<CorrectionRequest[]> {
+  return selectRequests(db).where("shiftId", "=", shiftId).orderBy("position").execute();
+}
+
+export function listPendingRequests(
+  db: Db,
+  whose: { workplaceId: string; memberId?: string },
+): Promise<CorrectionRequest[]> {
+  const { workplaceId, memberId } = whose;
+  return selectRequests(db)
+    .where((request) => request.and({ workplaceId, memberId }))
+    .where("state", "=", sql.lit("pending"))
+    .orderBy("position")
+    .execute();
+}
+
+export function listLatestRequests(db: Db, memberId: string): Promise<CorrectionRequest[]> {
+  return selectRequests(db)
+    .where("memberId", "=", memberId)
+    .orderBy("position", "desc")
+    .limit(LATEST_REQUESTS)
+    .execute();
+}
+
+export function listPendingOrRejectedSince(
+  db: Db,
+  memberId: string,
+  since: Date,
+): Promise<CorrectionRequest[]> {
+  return selectRequests(db)
+    .where("memberId", "=", memberId)
+    .where(sql<boolean>`(state = 'pending' or (state = 'rejected' and decided_at > ${since}))`)
+    .orderBy("position")
+    .execute();
+}
+
+function selectRequests(db: Db): SelectQueryBuilder<Tables, "requestDetails", CorrectionRequest> {
+  return db.selectFrom("requestDetails").select(requestSchema.keyof().options);
+}

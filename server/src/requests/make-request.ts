@@ -1,0 +1,78 @@
+import type { CorrectionRequest, Proposal } from "@staff-clock/core/api/requests";
+import type { Shift } from "@staff-clock/core/api/shifts";
+import { Refusal } from "@staff-clock/core/refusals";
+import { isSameTime } from "@staff-clock/core/time";
+import type { Locked } from "../members/under-lock.ts";
+import { findOverlap, findUnvoidedShift, passGate } from "../shifts/gate.ts";
+import { shiftUpdate } from "../shifts/shift-writes.ts";
+import { insertRequest, supersede, supersedeRequestOn, type Draft } from "./request-writes.ts";
+
+export async function claimExit(
+  locked: Locked,
+  shiftId: string,
+  proposal: Proposal,
+): Promise<CorrectionRequest> {
+  const shift = await findUnvoidedShift(locked, shiftId);
+  if (shift.status === "closed") throw new Refusal("shift_closed");
+  return propose(locked, shift, proposal);
+}
+
+export async function requestCorrection(
+  locked: Locked,
+  shiftId: string,
+  proposal: Proposal,
+): Promise<CorrectionRequest> {
+  return propose(locked, await findUnvoidedShift(locked, shiftId), proposal);
+}
+
+export async function requestMissingShift(
+  locked: Locked,
+  { startAt, endAt, reason }: { startAt: Date; endAt: Date; reason: string },
+): Promise<CorrectionRequest> {
+  await passGate(locked, { startAt, endAt });
+  // The same request, sent again after a lost reply, should not reach the manager twice.
+  await supersede(locked, (older) => !older.shiftId && isSameTime(older.proposedStart, startAt));
+  const draft = { proposedStart: startAt, proposedEnd: endAt, reason };
+  return insertRequest(locked, { ...draft, kind: "missing_shift", shiftId: null });
+}
+
+async function propose(
+  locked: Locked,
+  shift: Shift,
+  proposal: Proposal,
+): Promise<CorrectionRequest> {
+  const older = await supersedeRequestOn(locked, shift.id);
+  const startAt = proposal.startAt ?? older?.proposedStart ?? shift.startAt;
+  const endAt = proposal.endAt ?? older?.proposedEnd ?? shift.endAt;
+  await passGate(locked, { id: shift.id, startAt, endAt });
+
+  const proposedStart = isSameTime(startAt, shift.startAt) ? null : startAt;
+  const proposedEnd = isSameTime(endAt, shift.endAt) ? null : endAt;
+  if (!proposedStart && !proposedEnd) throw new Refusal("nothing_changed");
+  return fileOnShift(locked, shift, {
+    proposedStart,
+    proposedEnd,
+    reason: proposal.reason || null,
+  });
+}
+
+/** A request that names the end of an unfinished shift is a claim, and stops that shift. */
+export async function fileOnShift(
+  locked: Locked,
+  shift: Shift,
+  draft: Draft,
+): Promise<CorrectionRequest> {
+  const claimedEndAt = shift.status === "closed" ? null : draft.proposedEnd;
+  if (claimedEndAt) await stopShift(locked, shift, claimedEndAt);
+  const kind = claimedEndAt ? "exit_claim" : "correction";
+  return insertRequest(locked, { ...draft, kind, shiftId: shift.id });
+}
+
+async function stopShift(locked: Locked, shift: Shift, claimedEndAt: Date): Promise<void> {
+  // Until it is decided, the shift covers from its recorded start, whatever start is proposed.
+  const overlap = await findOverlap(locked, { ...shift, endAt: claimedEndAt });
+  if (overlap) throw overlap;
+  await locked.db.executeQuery(
+    shiftUpdate(locked.db, { ...shift, status: "pending_exit", claimedEndAt }),
+  );
+}

@@ -1,0 +1,47 @@
+import type { NewShift, Shift, ShiftEdit } from "@staff-clock/core/api/shifts";
+import { Refusal } from "@staff-clock/core/refusals";
+import { openShiftAt } from "@staff-clock/core/scan-effects";
+import { randomUUID } from "node:crypto";
+import { saveEdit } from "../changes/save-change.ts";
+import type { Locked } from "../members/under-lock.ts";
+import { findUnvoidedShift, mayOpen, passGate } from "./gate.ts";
+import { reopened, withEnd, withStart } from "./with-times.ts";
+
+export async function addShift(locked: Locked, actorId: string, added: NewShift): Promise<Shift> {
+  const open = openShiftAt(added.startAt, "manager", { ...locked.owner, id: randomUUID() });
+  const after = withEnd(open, added.endAt, "manager");
+  await passGate(locked, after);
+  if (after.status === "open") await checkMayOpen(locked, after);
+  return saveEdit(locked, { actorId, reason: added.reason, before: null, after });
+}
+
+export async function editShift(
+  locked: Locked,
+  actorId: string,
+  id: string,
+  edit: ShiftEdit,
+): Promise<Shift> {
+  const before = await findUnvoidedShift(locked, id);
+  const isReopening = before.status === "closed" && edit.endAt === null;
+  const ended = isReopening ? reopened(before) : withEnd(before, edit.endAt, "manager");
+  const after = withStart(ended, edit.startAt, "manager");
+  if (after === before) throw new Refusal("nothing_changed");
+
+  await passGate(locked, after);
+  if (isReopening) await checkMayOpen(locked, after);
+  return saveEdit(locked, { actorId, reason: edit.reason, before, after });
+}
+
+export async function voidShift(
+  locked: Locked,
+  actorId: string,
+  id: string,
+  reason: string,
+): Promise<Shift> {
+  const before = await findUnvoidedShift(locked, id);
+  return saveEdit(locked, { actorId, reason, before, after: { ...before, status: "voided" } });
+}
+
+async function checkMayOpen(locked: Locked, shift: Shift): Promise<void> {
+  if (!(await mayOpen(locked, shift))) throw new Refusal("cannot_stay_open", { field: "endAt" });
+}
