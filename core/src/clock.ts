@@ -18,3 +18,15 @@ export const systemClock: Clock = {
     return () => clearInterval(timer);
   },
 };
+
+/** The work's result, or null if it takes longer than this. The work goes on either way. */
+export function atMost<Result>(
+  ms: number,
+  clock: Clock,
+  work: Promise<Result>,
+): Promise<Result | null> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.after(ms, () => resolve(null));
+    work.finally(cancelTimer).then(resolve, reject);
+  });
+}

@@ -22,6 +22,8 @@ const ARABIC_DIGITS = "٠١٢٣٤٥٦٧٨٩";
 
 const SIGN_IN_CODE = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
 const INVITE_CODE = new RegExp(`^[${INVITE_SYMBOLS}]{${INVITE_CODE_LENGTH}}$`);
+// Chat apps copy a whole message. Ours ends with a colon and the code.
+const INVITATION_BEFORE_ITS_CODE = /^.{20,}:/s;
 const UID = /^([0-9A-F]{2}){4,10}$/;
 const UID_THAT_CHANGES_AT_EACH_READ = /^08.{6}$/;
 const UID_THAT_IOS_AND_ANDROID_READ_REVERSED = /^.{16}$/;
@@ -39,7 +41,7 @@ export const signInCodeSchema = z
 
 export const inviteCodeSchema = z
   .string(refusedAs("invite_malformed"))
-  .overwrite(cleanCode)
+  .overwrite((typed) => cleanCode(typed.replace(INVITATION_BEFORE_ITS_CODE, "")))
   .regex(INVITE_CODE, refusedAs("invite_malformed"));
 
 export const uidSchema = z

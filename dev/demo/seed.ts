@@ -49,7 +49,7 @@ async function hire(
   workplaceId: string,
   employee: DemoEmployee,
 ): Promise<string> {
-  const { invite } = await inviteEmployee(services, workplaceId, employee.name);
+  const { invite } = await inviteEmployee(services, workplaceId, { displayName: employee.name });
   const { userId } = await startSignIn(services, employee.email);
   await acceptInvite(services, userId, invite.code);
   return userId;

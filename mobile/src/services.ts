@@ -38,7 +38,7 @@ export function createServices(device: Device): Services {
   const session = createSession(device.secrets, forgetRecords);
   const api = createApi(device, session);
   const lastKnown = createLastKnown(device, api);
-  const outbox = createOutbox(device, { api, session, lastKnown });
+  const outbox = createOutbox(device, { api, session, lastKnown, onEmptied: () => void refresh() });
   let loading: Promise<void> | undefined;
 
   function load(): Promise<void> {

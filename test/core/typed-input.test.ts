@@ -33,9 +33,13 @@ test.each(["012 345", "\u202A012345\u202C", "O12345", "012-345", "٠١٢٣٤٥",
   (typed) => expect(signInCodeSchema.parse(typed)).toBe("012345"),
 );
 
-test.each(["k70p1x", "K7O PIX", "\u200Fk7o-plx\u00A0"])(
-  "the invite code %j is read as K70P1X",
-  (typed) => expect(inviteCodeSchema.parse(typed)).toBe("K70P1X"),
+test.each([
+  "k70p1x",
+  "K7O PIX",
+  "Hi Dana, enter this code by Mon 12 Oct, 08:00:\nK70P1X",
+  "\u200Fk7o-plx\u00A0",
+])("the invite code %j is read as K70P1X", (typed) =>
+  expect(inviteCodeSchema.parse(typed)).toBe("K70P1X"),
 );
 
 test.each(["04:a2:2b:1a:5c:6e:80", "04 A2 2B 1A 5C 6E 80", "0x04a22b1a5c6e80", "O4A22B1A5C6E8O"])(

@@ -36,6 +36,8 @@ export const instantSchema = z.codec(
 export const minuteSchema = instantSchema.overwrite(dropSeconds);
 
 export const idSchema = z.guid().toLowerCase();
+/** Chosen by the caller, so that a request repeated after a lost reply makes no twin. */
+export const newIdSchema = idSchema.optional();
 export const monthSchema = z
   .string(refusedAs("month_invalid"))
   .regex(/^(19|20)\d\d-(0[1-9]|1[0-2])$/, refusedAs("month_invalid"));

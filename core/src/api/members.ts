@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { inviteCodeSchema, nameSchema } from "../typed-input.ts";
-import { idParams, idSchema, instantSchema, type Endpoint } from "./endpoint.ts";
+import { idParams, idSchema, instantSchema, newIdSchema, type Endpoint } from "./endpoint.ts";
 
 export const memberSchema = z.object({
   id: idSchema,
@@ -33,7 +33,7 @@ export const membersApi = {
     schema: {
       summary: "Add an employee and make their invite code",
       params: idParams,
-      body: z.object({ displayName: nameSchema }),
+      body: z.object({ id: newIdSchema, displayName: nameSchema }),
       response: { 200: staffMemberSchema.extend({ invite: inviteSchema }) },
     },
   },

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { refusedAs } from "../refusals.ts";
 import { nameSchema } from "../typed-input.ts";
-import { idSchema, type Endpoint } from "./endpoint.ts";
+import { idParams, idSchema, newIdSchema, type Endpoint } from "./endpoint.ts";
 
 export const AREA_RADIUS_M = 150;
 
@@ -22,11 +22,15 @@ export const workplaceSchema = z.object({
 export type Workplace = z.infer<typeof workplaceSchema>;
 
 const newWorkplaceSchema = z.object({
+  id: newIdSchema,
   name: nameSchema,
   managerName: nameSchema,
   ...pointSchema.shape,
 });
 export type NewWorkplace = z.infer<typeof newWorkplaceSchema>;
+
+const setUpSchema = z.object({ tag: z.boolean(), invite: z.boolean(), scan: z.boolean() });
+export type SetUp = z.infer<typeof setUpSchema>;
 
 export const workplacesApi = {
   create: {
@@ -36,6 +40,15 @@ export const workplacesApi = {
       summary: "Create a workplace and become its manager",
       body: newWorkplaceSchema,
       response: { 200: workplaceSchema },
+    },
+  },
+  getSetUp: {
+    method: "GET",
+    url: "/workplaces/:id/set-up",
+    schema: {
+      summary: "Which of a new workplace's first steps are done",
+      params: idParams,
+      response: { 200: setUpSchema },
     },
   },
 } satisfies Record<string, Endpoint>;

@@ -1,4 +1,6 @@
 import type { Endpoint } from "@staff-clock/core/api/endpoint";
+import { atMost } from "@staff-clock/core/clock";
+import { SECOND_MS } from "@staff-clock/core/time";
 import {
   useMutation,
   useQuery,
@@ -10,6 +12,8 @@ import {
 import { useIsFocused } from "expo-router";
 import { useServices } from "../services-context.ts";
 import { pathOf, type Api } from "./api.ts";
+
+const REFRESH_PATIENCE_MS = SECOND_MS;
 
 export interface ApiQuery<Reply> {
   queryKey: QueryKey;
@@ -42,11 +46,11 @@ export function useRead<Params extends Record<string, string>, Reply>(
 export function useWrite<Input = void, Reply = unknown>(
   write: (api: Api, input: Input) => Promise<Reply>,
 ): UseMutationResult<Reply, Error, Input> {
-  const { api, refresh } = useServices();
+  const { api, device, refresh } = useServices();
   return useMutation({
     mutationFn: (input: Input) => write(api, input),
-    onSuccess: refresh,
-    // Not awaited, or a dead network would hold the message back for a second timeout.
+    // A short wait, so that the next screen opens up to date, and no longer.
+    onSuccess: () => atMost(REFRESH_PATIENCE_MS, device.clock, refresh()),
     onError: () => void refresh(),
   });
 }

@@ -247,4 +247,14 @@ export const en = {
     scansWaiting_other:
       "{{count}} scans are still waiting to sync. They stay on this phone, and are sent when you next sign in here.",
   },
+  setUp: {
+    title: "Three steps to get going",
+    done: "Done",
+    tag: "Register a tag",
+    tagHint: "Stick it by the entrance",
+    invite: "Invite your staff",
+    inviteHint: "Each person gets a code",
+    scan: "Try the first scan",
+    scanHint: "Clock in yourself, to see it work",
+  },
 };

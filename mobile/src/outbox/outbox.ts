@@ -1,4 +1,5 @@
 import type { ClockState } from "@staff-clock/core/api/scans";
+import { atMost } from "@staff-clock/core/clock";
 import { SECOND_MS } from "@staff-clock/core/time";
 import type { StoreApi } from "zustand/vanilla";
 import type { Api } from "../api/api.ts";
@@ -13,8 +14,15 @@ import { createSender, type Verdict } from "./sender.ts";
 /** How long an employee waits at the door for the server, before "Saved, will sync". */
 export const PATIENCE_MS = SECOND_MS;
 
+interface AnsweredScan {
+  scanId: string;
+  verdict: Verdict;
+}
+
 export interface Outbox {
   store: StoreApi<Entry[]>;
+  /** The newest verdict, for a screen that is still showing its scan as saved. */
+  lastVerdict: StoreApi<AnsweredScan | null>;
   load: () => Promise<void>;
   /** The signed-in user's entries, oldest first. */
   entries: () => Entry[];
@@ -26,14 +34,22 @@ export interface Outbox {
   dismiss: (id: string) => Promise<void>;
 }
 
+interface OutboxParts {
+  api: Api;
+  session: Session;
+  lastKnown: LastKnown;
+  /** Called when all that was waiting has been sent. */
+  onEmptied: () => void;
+}
+
 export function createOutbox(
   { clock, outboxStore }: Device,
-  { api, session, lastKnown }: { api: Api; session: Session; lastKnown: LastKnown },
+  { api, session, lastKnown, onEmptied }: OutboxParts,
 ): Outbox {
   const queue = createQueue(outboxStore);
-  const awaited = new Map<string, (verdict: Verdict | null) => void>();
+  const lastVerdict = createStore<AnsweredScan | null>(() => null);
   const nextWaiting = (): StoredScan | undefined => waitingScans()[0];
-  const flush = createSender({ api, clock, queue, lastKnown, nextWaiting, onVerdict: answer });
+  const flush = createSender({ api, clock, queue, lastKnown, nextWaiting, onVerdict });
 
   function entries(): Entry[] {
     return queue.store.getState().filter(({ userId }) => userId === session.current()?.userId);
@@ -52,17 +68,16 @@ export function createOutbox(
 
   async function submit(scan: StoredScan): Promise<Verdict | null> {
     await queue.put(scan);
-    const verdict = new Promise<Verdict | null>((resolve) => awaited.set(scan.id, resolve));
-    const cancelTimer = clock.after(PATIENCE_MS, () => answer(scan.id, null));
-    void flush().then(() => answer(scan.id, null));
-    return verdict.finally(cancelTimer);
+    await atMost(PATIENCE_MS, clock, flush());
+    const last = lastVerdict.getState();
+    return last?.scanId === scan.id ? last.verdict : null;
   }
 
-  function answer(scanId: string, verdict: Verdict | null): void {
-    awaited.get(scanId)?.(verdict);
-    awaited.delete(scanId);
+  function onVerdict(scanId: string, verdict: Verdict): void {
+    lastVerdict.setState({ scanId, verdict });
+    if (!nextWaiting()) onEmptied();
   }
 
   const { store, load, remove: dismiss } = queue;
-  return { store, load, entries, predictStates, submit, flush, dismiss };
+  return { store, lastVerdict, load, entries, predictStates, submit, flush, dismiss };
 }

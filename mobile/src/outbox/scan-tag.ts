@@ -9,7 +9,7 @@ export type ScanResult =
   | Verdict
   | { outcome: "double_tap"; workplaceId: string }
   /** With no workplace if the phone does not know the tag. */
-  | { outcome: "saved"; workplaceId: string | undefined };
+  | { outcome: "saved"; scanId: string; workplaceId: string | undefined };
 
 /** What the Clock screen was showing when the tag was read. */
 interface Shown {
@@ -35,7 +35,7 @@ export async function scanTag(
 
   const scan = { id: device.randomId(), userId, tagUid, intent, deviceTime: device.clock.now() };
   const verdict = await outbox.submit({ kind: "scan", ...scan });
-  return verdict ?? { outcome: "saved", workplaceId: state?.workplaceId };
+  return verdict ?? { outcome: "saved", scanId: scan.id, workplaceId: state?.workplaceId };
 }
 
 /** The button's intent was about the workplace on screen. The tag may pick another. */

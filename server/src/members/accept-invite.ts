@@ -18,6 +18,9 @@ export async function acceptInvite(
   const now = clock.now();
   const joined = await db.transaction().execute(async (transaction) => {
     await checkTriesLeft(transaction, userId, now);
+    const earlier = await findOwnSpentInvite(transaction, userId, code);
+    if (earlier) return earlier;
+
     const invited = await spendInvite(transaction, code, now);
     if (invited) await join(transaction, userId, invited);
     else
@@ -44,6 +47,21 @@ async function checkTriesLeft(transaction: Db, userId: string, now: Date): Promi
     .where("triedAt", ">", addMs(now, -HOUR_MS))
     .execute();
   if (wrongTries.length >= MAX_WRONG_TRIES_AN_HOUR) throw new Refusal("too_many_tries");
+}
+
+/** A join that is repeated after a lost reply should not look like a wrong code. */
+function findOwnSpentInvite(
+  db: Db,
+  userId: string,
+  code: string,
+): Promise<InvitedMember | undefined> {
+  return db
+    .selectFrom("invites")
+    .innerJoin("members", "members.id", "invites.memberId")
+    .select(["invites.workplaceId", "memberId"])
+    .where((invite) => invite.and({ code, userId, status: "active" }))
+    .where("usedAt", "is not", null)
+    .executeTakeFirst();
 }
 
 function spendInvite(transaction: Db, code: string, now: Date): Promise<InvitedMember | undefined> {

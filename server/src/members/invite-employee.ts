@@ -1,28 +1,44 @@
 import type { Invite, Member } from "@staff-clock/core/api/members";
 import { addMs, DAY_MS } from "@staff-clock/core/time";
 import { INVITE_CODE_LENGTH, INVITE_SYMBOLS } from "@staff-clock/core/typed-input";
-import { randomInt } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
 import { MEMBER_COLUMNS } from "./list-staff.ts";
 
 const INVITE_LIFE_MS = 7 * DAY_MS;
 
+type InvitedMember = Member & { invite: Invite };
+
 export function inviteEmployee(
   { db, clock }: Services,
   workplaceId: string,
-  displayName: string,
-): Promise<Member & { invite: Invite }> {
+  { id = randomUUID(), displayName }: { id?: string; displayName: string },
+): Promise<InvitedMember> {
   const now = clock.now();
   return db.transaction().execute(async (transaction) => {
     const member = await transaction
       .insertInto("members")
-      .values({ workplaceId, displayName, role: "employee", status: "invited", createdAt: now })
+      .values({ id, workplaceId, displayName, role: "employee", status: "invited", createdAt: now })
+      .onConflict((conflict) => conflict.doNothing())
       .returning(MEMBER_COLUMNS)
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!member) return findInvited(transaction, workplaceId, id);
+
     const invite = await makeInvite(transaction, { workplaceId, memberId: member.id }, now);
     return { ...member, invite };
   });
+}
+
+async function findInvited(db: Db, workplaceId: string, id: string): Promise<InvitedMember> {
+  const { code, expiresAt, ...member } = await db
+    .selectFrom("members")
+    .innerJoin("invites", "invites.memberId", "members.id")
+    .select([...MEMBER_COLUMNS, "code", "expiresAt"])
+    .where("members.id", "=", id)
+    .where("members.workplaceId", "=", workplaceId)
+    .executeTakeFirstOrThrow(() => new Refusal("invalid_input", { field: "id" }));
+  return { ...member, invite: { code, expiresAt } };
 }
 
 async function makeInvite(

@@ -15,7 +15,7 @@ export function addMemberRoutes(server: Server, services: Services): void {
   server.route({
     ...membersApi.invite,
     config: { access: { record: "workplace", allow: ["manager"] } },
-    handler: ({ params, body }) => inviteEmployee(services, params.id, body.displayName),
+    handler: ({ params, body }) => inviteEmployee(services, params.id, body),
   });
   server.route({
     ...membersApi.acceptInvite,

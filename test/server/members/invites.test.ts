@@ -1,4 +1,5 @@
 import { DAY_MS } from "@staff-clock/core/time";
+import { randomUUID } from "node:crypto";
 import { aCafe, anInvitee, aUser } from "../../support/cafe.ts";
 import { ok } from "../../support/server.ts";
 
@@ -58,4 +59,19 @@ test("the staff list stops showing a code once it is used", async () => {
 
   const [dana] = await ok(cafe.manager.get(`${cafe.path}/members`));
   expect(dana).toMatchObject({ displayName: "Dana", invite: null });
+});
+
+test("an invite that is sent twice with one id makes one member", async () => {
+  const cafe = await aCafe();
+  const body = { id: randomUUID(), displayName: "Dana" };
+  const first = await ok(cafe.manager.post(`${cafe.path}/members`, body));
+
+  expect(await ok(cafe.manager.post(`${cafe.path}/members`, body))).toEqual(first);
+});
+
+test("a join that is sent twice succeeds twice", async () => {
+  const { accept, user } = await anInvite();
+  const first = await ok(accept(user));
+
+  expect(await ok(accept(user))).toEqual(first);
 });

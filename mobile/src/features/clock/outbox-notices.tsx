@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { RefusedScan, StoredScan } from "../../outbox/entries.ts";
+import { verdictCodeSchema, type RefusedScan, type StoredScan } from "../../outbox/entries.ts";
 import { useServices } from "../../services-context.ts";
 import { Announcement } from "../../ui/banner.tsx";
 import { useFormat } from "../workplace/membership.ts";
@@ -12,8 +12,8 @@ export function OutboxNotices({ isScanning }: { isScanning: boolean }): ReactNod
   const waiting = entries.filter((entry) => entry.kind === "scan");
   return (
     <>
-      {refused.map((scan) => (
-        <Refused key={scan.id} scan={scan} />
+      {verdictCodeSchema.options.map((code) => (
+        <Refused key={code} code={code} scans={refused.filter((scan) => scan.code === code)} />
       ))}
       {waiting.length > 0 && !isScanning && <Waiting scans={waiting} />}
     </>
@@ -39,16 +39,20 @@ function Waiting({ scans }: { scans: StoredScan[] }): ReactNode {
   );
 }
 
-function Refused({ scan }: { scan: RefusedScan }): ReactNode {
+function Refused({ code, scans }: { code: RefusedScan["code"]; scans: RefusedScan[] }): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useServices();
   const describe = useDescribeScan();
+  if (scans.length === 0) return null;
   return (
     <Announcement
       tone="harm"
-      title={t(`refusals.${scan.code}`)}
-      detail={t("clock.notRecorded", { scan: describe(scan) })}
-      action={{ label: t("common.dismiss"), onPress: () => void outbox.dismiss(scan.id) }}
+      title={t(`refusals.${code}`)}
+      detail={t("clock.notRecorded", { scan: scans.map(describe).join(" · ") })}
+      action={{
+        label: t("common.dismiss"),
+        onPress: () => scans.forEach(({ id }) => void outbox.dismiss(id)),
+      }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { Intent } from "@staff-clock/core/api/scans";
 import { MINUTE_MS, msBetween } from "@staff-clock/core/time";
 import { useMutation } from "@tanstack/react-query";
+import { useStore } from "zustand";
 import type { Haptic } from "../../device/device.ts";
 import { scanTag, type ScanResult } from "../../outbox/scan-tag.ts";
 import { useServices } from "../../services-context.ts";
@@ -29,9 +30,10 @@ export interface Scanner {
 
 export function useScanner(now: Date): Scanner {
   const services = useServices();
-  const { device, lastKnown, chosenWorkplace, refresh } = services;
+  const { device, lastKnown, chosenWorkplace, outbox } = services;
   const workplaceId = useMembership().workplace.id;
   const reader = useTagReader();
+  const answered = useStore(outbox.lastVerdict);
   const scanning = useMutation({
     mutationFn: readAndScan,
     onError: () => device.haptics.play("refused"),
@@ -44,12 +46,16 @@ export function useScanner(now: Date): Scanner {
     const result = await scanTag(services, uid, { workplaceId, intent });
     device.haptics.play(HAPTICS[result.outcome]);
     if (result.outcome !== "refused") void chosenWorkplace.save(result.workplaceId ?? workplaceId);
-    void refresh();
     return { result, at: lastKnown.now() };
   }
 
-  const last = scanning.data;
-  const result = last && msBetween(last.at, now) < RESULT_SHOWS_FOR_MS ? last.result : null;
+  function resultToShow(): ScanResult | null {
+    if (!scanning.data || msBetween(scanning.data.at, now) > RESULT_SHOWS_FOR_MS) return null;
+    const { result } = scanning.data;
+    const isAnsweredSince = result.outcome === "saved" && result.scanId === answered?.scanId;
+    return isAnsweredSince ? answered.verdict : result;
+  }
+
   const { mutate: scan, isPending: busy, isError: couldNotStore } = scanning;
-  return { reader, scan, busy, result, couldNotStore };
+  return { reader, scan, busy, result: resultToShow(), couldNotStore };
 }

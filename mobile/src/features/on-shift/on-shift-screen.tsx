@@ -11,6 +11,7 @@ import { EmptyState } from "../../ui/states.tsx";
 import { Text } from "../../ui/text.tsx";
 import { ElapsedMinutes, useStartLabel } from "../shifts/elapsed.tsx";
 import { useMembership } from "../workplace/membership.ts";
+import { SetUpGuide } from "./set-up-guide.tsx";
 
 export function OnShiftScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,11 +26,14 @@ export function OnShiftScreen(): ReactNode {
         keyOf={(shift) => shift.id}
         renderItem={(shift) => <OpenShiftRow shift={shift} />}
         header={
-          count > 0 && (
-            <Text variant="heading" color="accent">
-              {t("onShift.count", { count })}
-            </Text>
-          )
+          <>
+            <SetUpGuide />
+            {count > 0 && (
+              <Text variant="heading" color="accent">
+                {t("onShift.count", { count })}
+              </Text>
+            )}
+          </>
         }
         empty={
           <EmptyState

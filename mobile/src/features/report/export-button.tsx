@@ -3,7 +3,6 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Api } from "../../api/api.ts";
-import { useWrite } from "../../api/use-api.ts";
 import { useServices } from "../../services-context.ts";
 import { Announcement, Problem } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
@@ -16,8 +15,8 @@ export function ExportButton({
   fetchReport: (api: Api) => Promise<Report>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { device, i18n } = useServices();
-  const fetching = useWrite(fetchReport);
+  const { api, device, i18n } = useServices();
+  const fetching = useMutation({ mutationFn: () => fetchReport(api) });
   const sharing = useMutation({
     mutationFn: (report: Report) => buildWorkbook(report, i18n).then(device.sharing.shareFile),
   });

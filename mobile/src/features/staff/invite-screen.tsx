@@ -1,6 +1,7 @@
 import { membersApi, type StaffMember } from "@staff-clock/core/api/members";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useServices } from "../../services-context.ts";
 import { Problem } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Screen, Scroll, useGoBack } from "../../ui/screen.tsx";
@@ -35,11 +36,12 @@ export function InviteScreen(): ReactNode {
 
 function NameForm({ onInvited }: { onInvited: (member: StaffMember) => void }): ReactNode {
   const { t } = useTranslation();
-  const { id } = useMembership().workplace;
+  const params = { id: useMembership().workplace.id };
+  const [id] = useState(useServices().device.randomId);
   const form = useForm({
     schema: membersApi.invite.schema.body,
     start: { displayName: "" },
-    send: (api, body) => api.call(membersApi.invite, { params: { id }, body }),
+    send: (api, body) => api.call(membersApi.invite, { params, body: { ...body, id } }),
     onDone: onInvited,
     guarded: true,
   });

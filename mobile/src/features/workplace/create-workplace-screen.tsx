@@ -1,6 +1,6 @@
 import { workplacesApi, type Point } from "@staff-clock/core/api/workplaces";
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../services-context.ts";
@@ -10,17 +10,19 @@ import { Screen, Scroll } from "../../ui/screen.tsx";
 import { Field, TextField } from "../../ui/text-field.tsx";
 import { useForm } from "../../ui/use-form.ts";
 import { AreaPicker } from "./area-picker.tsx";
+import { enterWorkplace } from "./membership.ts";
 
 export function CreateWorkplaceScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { chosenWorkplace } = useServices();
+  const services = useServices();
+  const [id] = useState(services.device.randomId);
   const { control, submit, busy, problem } = useForm({
     schema: workplacesApi.create.schema.body,
     start: { name: "", managerName: "", lat: undefined, lng: undefined },
     async send(api, body) {
-      const { id } = await api.call(workplacesApi.create, { body });
-      await chosenWorkplace.save(id);
+      await api.call(workplacesApi.create, { body: { ...body, id } });
+      await enterWorkplace(services, id);
     },
     onDone() {
       router.dismissTo("/");

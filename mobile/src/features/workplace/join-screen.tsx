@@ -9,17 +9,18 @@ import { Screen, Scroll } from "../../ui/screen.tsx";
 import { TextField } from "../../ui/text-field.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useForm } from "../../ui/use-form.ts";
+import { enterWorkplace } from "./membership.ts";
 
 export function JoinScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { chosenWorkplace } = useServices();
+  const services = useServices();
   const form = useForm({
     schema: membersApi.acceptInvite.schema.body,
     start: { code: "" },
     async send(api, body) {
       const { workplaceId } = await api.call(membersApi.acceptInvite, { body });
-      await chosenWorkplace.save(workplaceId);
+      await enterWorkplace(services, workplaceId);
     },
     onDone: () => router.dismissTo("/"),
   });

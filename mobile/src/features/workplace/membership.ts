@@ -6,21 +6,32 @@ import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { KEPT_OFFLINE } from "../../api/record-cache.ts";
+import type { ApiQuery } from "../../api/use-api.ts";
 import { createFormat, type Format } from "../../i18n/format.ts";
 import { useServices } from "../../services-context.ts";
+import type { Services } from "../../services.ts";
 
 export const MembershipContext = createContext<Membership | null>(null);
 
-export function useAccount(): UseQueryResult<Account> {
-  const { api, session } = useServices();
-  const userId = useStore(session.store)?.userId;
-  return useQuery({
-    queryKey: [accountApi.get.url, userId],
+function accountQuery({ api, session }: Services): ApiQuery<Account> {
+  return {
+    queryKey: [accountApi.get.url, session.current()?.userId],
     queryFn: () => api.call(accountApi.get),
-    enabled: userId !== undefined,
-    refetchOnMount: false,
     meta: KEPT_OFFLINE,
-  });
+  };
+}
+
+export function useAccount(): UseQueryResult<Account> {
+  const services = useServices();
+  const enabled = useStore(services.session.store) !== null;
+  return useQuery({ ...accountQuery(services), enabled, refetchOnMount: false });
+}
+
+/** For a workplace that was just made or joined. Rejects until the app knows enough to show it. */
+export async function enterWorkplace(services: Services, workplaceId: string): Promise<void> {
+  await services.chosenWorkplace.save(workplaceId);
+  const { queryKey, queryFn } = accountQuery(services);
+  services.queryClient.setQueryData(queryKey, await queryFn());
 }
 
 /** The user in the workplace that the app is showing, if they have one. */
