@@ -1,6 +1,15 @@
 import { signInSchema } from "@staff-clock/core/api/auth";
 import type { Endpoint } from "@staff-clock/core/api/endpoint";
+import { notificationDataSchema } from "@staff-clock/core/api/notifications";
 import * as z from "zod";
+
+const mailSchema = z.object({ to: z.string(), subject: z.string() });
+const pushSchema = z.object({
+  to: z.string(),
+  title: z.string(),
+  body: z.string(),
+  data: notificationDataSchema,
+});
 
 /** What only the development server answers. */
 export const devApi = {
@@ -10,7 +19,7 @@ export const devApi = {
     schema: {
       summary: "What the server has sent lately",
       response: {
-        200: z.object({ lastMail: z.object({ to: z.string(), subject: z.string() }).optional() }),
+        200: z.object({ lastMail: mailSchema.optional(), pushes: z.array(pushSchema) }),
       },
     },
   },

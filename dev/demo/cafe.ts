@@ -5,6 +5,8 @@ export const DEMO_MANAGER_EMAIL = "maya@example.com";
 
 export const DEMO_DOOR_TAG = { uid: "04A22B1A5C6E80", label: "דלת ראשית" };
 
+export type Mishap = "claims_exit" | "requests_correction" | "is_edited" | "disputes_edit";
+
 export interface DemoEmployee {
   name: string;
   email: string;
@@ -12,6 +14,8 @@ export interface DemoEmployee {
   weekdays: number[];
   startsAt: string;
   hours: number;
+  /** Befalls one of their recent shifts. */
+  mishap?: Mishap;
 }
 
 export const DEMO_STAFF: DemoEmployee[] = [
@@ -21,6 +25,7 @@ export const DEMO_STAFF: DemoEmployee[] = [
     weekdays: [0, 1, 3, 4, 5],
     startsAt: "07:00",
     hours: 7.5,
+    mishap: "is_edited",
   },
   {
     name: "עומר ביטון",
@@ -28,6 +33,7 @@ export const DEMO_STAFF: DemoEmployee[] = [
     weekdays: [0, 2, 3, 4, 6],
     startsAt: "16:00",
     hours: 8.5,
+    mishap: "claims_exit",
   },
   {
     name: "יוסף חדאד",
@@ -35,6 +41,7 @@ export const DEMO_STAFF: DemoEmployee[] = [
     weekdays: [0, 1, 2, 3, 4],
     startsAt: "06:30",
     hours: 9.5,
+    mishap: "requests_correction",
   },
   {
     name: "נועה אברהם",
@@ -42,6 +49,7 @@ export const DEMO_STAFF: DemoEmployee[] = [
     weekdays: [1, 2, 5],
     startsAt: "09:00",
     hours: 6,
+    mishap: "disputes_edit",
   },
   {
     name: "Sasha Petrov",

@@ -1,8 +1,10 @@
-import type { Intent } from "@staff-clock/core/api/scans";
+import type { Intent, ScanReply } from "@staff-clock/core/api/scans";
+import type { Shift } from "@staff-clock/core/api/shifts";
 import { addMonths, monthOf, periodOfMonth } from "@staff-clock/core/calendar";
 import { startSignIn } from "@staff-clock/server/auth/sign-ins";
 import { acceptInvite } from "@staff-clock/server/members/accept-invite";
 import { inviteEmployee } from "@staff-clock/server/members/invite-employee";
+import { listStaff } from "@staff-clock/server/members/list-staff";
 import { recordScan } from "@staff-clock/server/scans/record-scan";
 import type { Services } from "@staff-clock/server/services";
 import { registerTag } from "@staff-clock/server/tags/tags";
@@ -15,10 +17,12 @@ import {
   DEMO_STAFF,
   type DemoEmployee,
 } from "./cafe.ts";
+import { stageMishap } from "./mishaps.ts";
 import { rotaOf } from "./rota.ts";
 
 const ZONE = "Asia/Jerusalem";
 const WHOLE_MONTHS = 2;
+const UNLUCKY_SHIFT = -2;
 
 /** Lives through the café's past with the server's own actions, so the records are like real ones. */
 export async function seedDemoCafe(services: Services): Promise<void> {
@@ -31,13 +35,34 @@ export async function seedDemoCafe(services: Services): Promise<void> {
   const workplace = await createWorkplace(atOpening, manager.userId, DEMO_CAFE);
   await registerTag(atOpening, workplace.id, DEMO_DOOR_TAG);
 
+  const [maya] = await listStaff(services, workplace.id);
+
   for (const employee of DEMO_STAFF) {
     const userId = await hire(atOpening, workplace.id, employee);
-    for (const { startAt, endAt } of rotaOf(employee, opening, now, ZONE)) {
-      await scan(at(startAt, services), userId, "in");
-      if (endAt < now) await scan(at(endAt, services), userId, "out");
-    }
+    const shifts = await workRota(services, userId, employee, opening);
+    const unlucky = shifts.at(UNLUCKY_SHIFT);
+    if (maya && unlucky && employee.mishap)
+      await stageMishap(services, maya.id, unlucky, employee.mishap);
   }
+}
+
+async function workRota(
+  services: Services,
+  userId: string,
+  employee: DemoEmployee,
+  from: Date,
+): Promise<Shift[]> {
+  const now = services.clock.now();
+  const rota = rotaOf(employee, from, now, ZONE);
+  const forgotten = employee.mishap === "claims_exit" ? rota.at(UNLUCKY_SHIFT) : null;
+  const shifts: Shift[] = [];
+  for (const planned of rota) {
+    const { shift } = await scan(at(planned.startAt, services), userId, "in");
+    if (shift) shifts.push(shift);
+    if (planned === forgotten || planned.endAt > now) continue;
+    await scan(at(planned.endAt, services), userId, "out");
+  }
+  return shifts;
 }
 
 function at(instant: Date, services: Services): Services {
@@ -55,10 +80,10 @@ async function hire(
   return userId;
 }
 
-async function scan(services: Services, userId: string, intent: Intent): Promise<void> {
+function scan(services: Services, userId: string, intent: Intent): Promise<ScanReply> {
   const now = services.clock.now();
   const tagUid = DEMO_DOOR_TAG.uid;
-  await recordScan(services, userId, {
+  return recordScan(services, userId, {
     id: randomUUID(),
     tagUid,
     intent,

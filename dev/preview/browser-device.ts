@@ -1,6 +1,8 @@
 import { systemClock, type Cancel } from "@staff-clock/core/clock";
 import type { Device, SharedFile, TagRead } from "@staff-clock/mobile/device/device.ts";
 import { DEMO_CAFE } from "../demo/cafe.ts";
+import { browserNotifications } from "./browser-notifications.ts";
+import { BrowserTimePicker } from "./browser-time-picker.tsx";
 import { SketchMap } from "./sketch-map.tsx";
 import { surroundings } from "./surroundings.ts";
 import { tabOutboxStore, tabStorage } from "./tab-storage.ts";
@@ -23,10 +25,12 @@ export function createBrowserDevice(): Device {
     // The controls beside the phone stand in for the system's sheet.
     nfc: { hasSystemSheet: true, readTag, openSettings: null },
     location: { findCurrentPoint: async () => ({ lat: DEMO_CAFE.lat, lng: DEMO_CAFE.lng }) },
+    notifications: browserNotifications,
     haptics: { play: (haptic) => console.info(`Haptic: ${haptic}`) },
     sharing: { shareText: async (text) => alert(text), shareFile: download },
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
     AreaMap: SketchMap,
+    TimePicker: BrowserTimePicker,
   };
 }
 

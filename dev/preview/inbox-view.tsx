@@ -1,7 +1,11 @@
 import { SECOND_MS } from "@staff-clock/core/time";
 import { QueryClient, useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { devApi } from "../dev-api.ts";
+import { pushToken } from "./browser-notifications.ts";
+import { surroundings } from "./surroundings.ts";
+
+const LATEST_SHOWN = 3;
 
 // Not the app's own, which forgets everything at sign-out.
 const queryClient = new QueryClient();
@@ -19,12 +23,29 @@ export function InboxView({ serverUrl }: { serverUrl: string }): ReactNode {
     },
     queryClient,
   );
+  const pushes = data?.pushes.filter(({ to }) => to === pushToken) ?? [];
+  useEffect(() => surroundings.setState({ pushCount: pushes.length }), [pushes.length]);
+
   return (
-    <fieldset>
-      <legend>Last e-mailed code</legend>
-      <output aria-label="Last e-mailed code">
-        <strong>{data?.lastMail?.subject.match(/\d+/) ?? "None yet"}</strong> {data?.lastMail?.to}
-      </output>
-    </fieldset>
+    <>
+      <fieldset>
+        <legend>Last e-mailed code</legend>
+        <output aria-label="Last e-mailed code">
+          <strong>{data?.lastMail?.subject.match(/\d+/) ?? "None yet"}</strong> {data?.lastMail?.to}
+        </output>
+      </fieldset>
+      <fieldset>
+        <legend>Notifications on this phone</legend>
+        {pushes.slice(-LATEST_SHOWN).map((push, index) => (
+          <button
+            key={index}
+            dir="auto"
+            onClick={() => surroundings.setState({ tapped: { ...push.data } })}
+          >
+            <strong>{push.title}</strong> {push.body}
+          </button>
+        ))}
+      </fieldset>
+    </>
   );
 }

@@ -46,3 +46,13 @@ aside fieldset {
 aside button {
   padding: 6px;
 }
+
+.picker {
+  display: flex;
+  gap: 8px;
+}
+
+.picker input {
+  flex: 1;
+  font-size: 18px;
+}

@@ -8,7 +8,7 @@ export function addDevRoutes(server: Server, services: Services, inbox: Inbox): 
   server.route({
     ...devApi.readInbox,
     config: { access: "anyone", rateLimit: false },
-    handler: () => ({ lastMail: inbox.mails.at(-1) }),
+    handler: () => ({ lastMail: inbox.mails.at(-1), pushes: inbox.pushes }),
   });
   server.route({
     ...devApi.signIn,

@@ -9,6 +9,7 @@ import { createI18n } from "./i18n/i18n.ts";
 import { createLastKnown, type LastKnown } from "./outbox/last-known.ts";
 import { createOutbox, type Outbox } from "./outbox/outbox.ts";
 import { createSession, type Session } from "./session/session.ts";
+import { createSignOuts } from "./session/sign-outs.ts";
 import { createStoredValue, type StoredValue } from "./session/stored-value.ts";
 
 /** The app without its screens. */
@@ -22,6 +23,7 @@ export interface Services {
   chosenWorkplace: StoredValue<string>;
   lastKnown: LastKnown;
   outbox: Outbox;
+  signOut: () => Promise<void>;
   /** Reads what is on disk, once. After a failure it can be called again. */
   load: () => Promise<void>;
   /** Reads afresh all that is on screen. Never rejects. */
@@ -37,6 +39,7 @@ export function createServices(device: Device): Services {
   const i18n = createI18n(device.languageCode, chosenLanguage.store);
   const session = createSession(device.secrets, forgetRecords);
   const api = createApi(device, session);
+  const signOuts = createSignOuts(device.secrets, session, api);
   const lastKnown = createLastKnown(device, api);
   const outbox = createOutbox(device, { api, session, lastKnown, onEmptied: () => void refresh() });
   let loading: Promise<void> | undefined;
@@ -47,7 +50,7 @@ export function createServices(device: Device): Services {
   }
 
   async function readDisk(): Promise<void> {
-    const stored = [chosenLanguage, chosenWorkplace, session, lastKnown, outbox];
+    const stored = [chosenLanguage, chosenWorkplace, session, signOuts, lastKnown, outbox];
     await Promise.all(stored.map((each) => each.load()));
     await keepOnDisk(queryClient, device.storage);
   }
@@ -58,6 +61,7 @@ export function createServices(device: Device): Services {
   }
 
   async function sync(): Promise<void> {
+    void signOuts.sendWaiting();
     await outbox.flush();
     await refresh();
   }
@@ -69,5 +73,5 @@ export function createServices(device: Device): Services {
   }
 
   const parts = { device, api, session, queryClient, i18n, chosenLanguage, chosenWorkplace };
-  return { ...parts, lastKnown, outbox, load, refresh, sync };
+  return { ...parts, lastKnown, outbox, signOut: signOuts.signOut, load, refresh, sync };
 }

@@ -49,7 +49,7 @@ describe("check 2: an employee scans the tag", () => {
 
     await dana.clockIn();
 
-    expect(await see("Dana", { timeout: 5000 })).toBeOnTheScreen();
+    expect(await see("Dana", 5000)).toBeOnTheScreen();
   });
 });
 

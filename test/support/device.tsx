@@ -1,6 +1,7 @@
+import { dateOf, timeOf } from "@staff-clock/core/calendar";
 import { randomUUID } from "node:crypto";
 import { runInThisContext } from "node:vm";
-import { Platform, Pressable } from "react-native";
+import { Platform, Pressable, TextInput } from "react-native";
 import { TEL_AVIV } from "./cafe.ts";
 
 // Expo's Jest preset replaces both with stubs.
@@ -10,9 +11,11 @@ const RealWebSocket = runInThisContext("WebSocket");
 export const JAFFA = { lat: 32.0543, lng: 34.7522 };
 
 /** A phone's hardware. The test changes `world`, and reads there what the app did to it. */
-export function aDevice(server, { languageCode = "en", clockOffMs = 0 } = {}) {
+export function aDevice(server, { languageCode = "en", clockOffMs = 0, startedByTap } = {}) {
   const foreground = aSignal();
   const connection = aSignal();
+  const taps = aSignal();
+  const pushes = aSignal();
   const world = {
     online: true,
     /** Stands between the phone and the server, to lose or answer requests. */
@@ -26,6 +29,9 @@ export function aDevice(server, { languageCode = "en", clockOffMs = 0 } = {}) {
     haptics: [],
     sharedTexts: [],
     sharedFiles: [],
+    pushToken: randomUUID(),
+    tapNotification: taps.emit,
+    receivePush: pushes.emit,
     setForeground: foreground.emit,
     setOnline(online) {
       world.online = online;
@@ -44,6 +50,16 @@ export function aDevice(server, { languageCode = "en", clockOffMs = 0 } = {}) {
     outboxStore: anOutboxStore(),
     nfc: anNfcReader(world),
     location: { findCurrentPoint: async () => world.currentPoint },
+    notifications: {
+      setUp: async (channels) => void (world.channels = channels),
+      getPushToken: async () => world.pushToken,
+      onReceive: pushes.listen,
+      onTap(listener) {
+        if (startedByTap) listener(startedByTap);
+        startedByTap = null;
+        return taps.listen(listener);
+      },
+    },
     haptics: { play: (haptic) => world.haptics.push(haptic) },
     sharing: {
       shareText: async (text) => void world.sharedTexts.push(text),
@@ -55,11 +71,22 @@ export function aDevice(server, { languageCode = "en", clockOffMs = 0 } = {}) {
         return world.answerToQuestions;
       },
     },
+    TimePicker,
     AreaMap: ({ label, onMovePin }) => (
       <Pressable role="button" aria-label={label} onPress={() => onMovePin(JAFFA)} />
     ),
   };
   return { device, world };
+}
+
+/** Takes "2026-10-05" or "17:00" as text. */
+function TimePicker({ mode, value, min, max, onPick }) {
+  const shown = { date: dateOf(value, "UTC"), time: timeOf(value, "UTC") };
+  function pick(text) {
+    const { date, time } = { ...shown, [mode]: text };
+    onPick(new Date(`${date}T${time}Z`));
+  }
+  return <TextInput aria-label="Picker" min={min} max={max} onChangeText={pick} />;
 }
 
 function aNetwork(server, world) {

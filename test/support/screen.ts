@@ -1,8 +1,9 @@
-import { configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { eventually } from "./eventually.ts";
 
-configure({ asyncUtilTimeout: 10_000 });
-
-const PHONE_SIZE = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } };
+const LIST_HEIGHT = 844;
+const ROW_HEIGHT = 80;
+const AS_READ = { normalizer: readable };
 const laidOut = new WeakSet();
 
 /** Text as a person reads it, with no invisible direction marks. */
@@ -10,22 +11,22 @@ export function readable(text) {
   return text.replace(/[\u2066-\u2069]/g, "");
 }
 
-export function see(text, options) {
-  return find(() => screen.getAllByText(text, { normalizer: readable })[0], options);
+export function see(text, patienceMs) {
+  return find(text, () => screen.queryAllByText(text, AS_READ), patienceMs);
 }
 
 export function seeNo(text) {
-  return waitFor(() =>
-    expect(screen.queryAllByText(text, { normalizer: readable })).toHaveLength(0),
-  );
+  return eventually(() => expect(screen.queryAllByText(text, AS_READ).length).toBe(0));
 }
 
 export function labelled(label) {
-  return find(() => screen.getByLabelText(label));
+  return find(label, () => screen.queryAllByLabelText(label, AS_READ));
 }
 
 export function control(name, role = "button") {
-  return find(() => screen.getAllByRole(role, { name, disabled: false })[0]);
+  return find(name, () =>
+    screen.queryAllByRole(role, { name, disabled: false }).filter(takesTouches),
+  );
 }
 
 export async function press(name, role) {
@@ -41,24 +42,44 @@ export async function fillIn(label, text) {
   await fireEvent.changeText(await labelled(label), text);
 }
 
+export async function pick(label, dateOrTime) {
+  await press(label);
+  await fillIn("Picker", dateOrTime);
+}
+
 export async function toggle(label, value) {
   await fireEvent(await labelled(label), "valueChange", value);
 }
 
-function find(query, options) {
-  return waitFor(async () => {
-    await layOutNewLists();
-    return query();
-  }, options);
+// Not findBy, which prints the whole tree at every look that fails, and is slow for it.
+function find(wanted, query, patienceMs) {
+  return eventually(() => {
+    layOutLists();
+    const [found] = query();
+    if (found) return found;
+    const texts = screen.container
+      .queryAll(({ type }) => type === "Text")
+      .map(({ children }) => children);
+    throw new Error(`No ${wanted} among: ${texts.join(" | ")}`);
+  }, patienceMs);
 }
 
-/** A virtual list draws no rows until it is told its size. */
-async function layOutNewLists() {
-  const lists = screen.container.queryAll(
-    ({ type, props }) => type === "RCTScrollView" && props.onLayout,
-  );
-  for (const list of lists.filter((each) => !laidOut.has(each))) {
-    laidOut.add(list);
-    list.props.onLayout(PHONE_SIZE);
+/** A virtual list draws no rows until it has a size, and takes no touches until they have theirs. */
+function layOutLists() {
+  const measured = ({ props }) => props.onLayout;
+  for (const list of screen.container
+    .queryAll(({ type }) => type === "RCTScrollView")
+    .filter(measured)) {
+    if (!laidOut.has(list)) layOut(list, LIST_HEIGHT);
+    list.queryAll(measured).forEach((row) => layOut(row, ROW_HEIGHT));
   }
+}
+
+function layOut(view, height) {
+  laidOut.add(view);
+  view.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+}
+
+function takesTouches(view) {
+  return !view || (view.props.pointerEvents !== "none" && takesTouches(view.parent));
 }

@@ -27,6 +27,15 @@ export const membersApi = {
       response: { 200: z.array(staffMemberSchema) },
     },
   },
+  get: {
+    method: "GET",
+    url: "/members/:id",
+    schema: {
+      summary: "One member of the staff",
+      params: idParams,
+      response: { 200: staffMemberSchema },
+    },
+  },
   invite: {
     method: "POST",
     url: "/workplaces/:id/members",

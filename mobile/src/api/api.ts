@@ -12,7 +12,7 @@ export interface Api {
   /** Rejects with a Refusal if our server said no. Any other error means it gave no verdict. */
   call: <P extends Params, Body, Reply>(
     endpoint: Endpoint<P, Body, Reply>,
-    input?: { params?: NoInfer<P>; body?: NoInfer<Body> },
+    input?: { params?: NoInfer<P>; body?: NoInfer<Body>; token?: string },
   ) => Promise<Reply>;
 }
 
@@ -36,8 +36,8 @@ export function createApi({ network, clock }: Device, session: Session): Api {
   }
 
   return {
-    async call({ method, url, schema }, { params, body } = {}) {
-      const token = session.current()?.token;
+    async call({ method, url, schema }, input = {}) {
+      const { params, body, token = session.current()?.token } = input;
       const { ok, json } = await exchange(pathOf(url, params), requestOf(method, token, body));
       if (ok) return schema.response[200].parse(json);
 

@@ -1,3 +1,4 @@
+import type { Channel } from "@staff-clock/core/api/notifications";
 import type { Point } from "@staff-clock/core/api/workplaces";
 import type { Cancel, Clock } from "@staff-clock/core/clock";
 import type { ComponentType } from "react";
@@ -16,10 +17,12 @@ export interface Device {
   outboxStore: OutboxStore;
   nfc: Nfc;
   location: Location;
+  notifications: Notifications;
   haptics: Haptics;
   sharing: Sharing;
   dialogs: Dialogs;
   AreaMap: ComponentType<AreaMapProps>;
+  TimePicker: ComponentType<TimePickerProps>;
 }
 
 export interface Network {
@@ -64,6 +67,17 @@ export interface Location {
   findCurrentPoint: () => Promise<Point | "denied" | "approximate" | "unavailable">;
 }
 
+export interface Notifications {
+  /** Names Android's channels, then asks for permission if it has never been asked. */
+  setUp: (channelNames: Record<Channel, string>) => Promise<void>;
+  /** Rejects with no network, or in a build that has no project id. */
+  getPushToken: () => Promise<string>;
+  /** A push arrived while the app was open. */
+  onReceive: (listener: () => void) => Cancel;
+  /** Gives each tapped notification's data once, that of the tap which started the app included. */
+  onTap: (listener: (data: unknown) => void) => Cancel;
+}
+
 export type Haptic = "clocked_in" | "clocked_out" | "saved" | "refused";
 
 export interface Haptics {
@@ -102,4 +116,19 @@ export interface AreaMapProps {
   color: string;
   label: string;
   onMovePin: (pin: Point) => void;
+}
+
+/**
+ * Open for as long as it is mounted, and ends with one call of `onPick` or `onCancel`. Its Dates
+ * are wall-clock values, read and written in UTC, so that it never shifts or skips an hour.
+ */
+export interface TimePickerProps {
+  /** A date picker keeps the value's time, and a time picker keeps its date. */
+  mode: "date" | "time";
+  label: string;
+  value: Date;
+  min?: Date;
+  max?: Date;
+  onPick: (value: Date) => void;
+  onCancel: () => void;
 }

@@ -11,6 +11,7 @@ export interface Format {
   range: (startAt: Date | null, endAt: Date | null) => string;
   day: (instant: Date) => string;
   dayAndTime: (instant: Date) => string;
+  shift: (startAt: Date, endAt: Date | null) => string;
   date: (date: string) => string;
   weekday: (weekday: number) => string;
   month: (month: string) => string;
@@ -24,6 +25,10 @@ export function createFormat(t: TFunction, zone: string): Format {
   const time = (instant: Date | null): string => (instant ? timeOf(instant, zone) : UNKNOWN_TIME);
   const day = (instant: Date): string => date(dateOf(instant, zone));
   const weekday = (index: number): string => nameAt(t("calendar.weekdays"), index);
+
+  function range(startAt: Date | null, endAt: Date | null): string {
+    return leftToRight(`${time(startAt)}–${time(endAt)}`);
+  }
 
   function date(isoDate: string): string {
     const midnight = new Date(isoDate);
@@ -49,7 +54,8 @@ export function createFormat(t: TFunction, zone: string): Format {
 
   return {
     time,
-    range: (startAt, endAt) => leftToRight(`${time(startAt)}–${time(endAt)}`),
+    range,
+    shift: (startAt, endAt) => `${day(startAt)}, ${range(startAt, endAt)}`,
     day,
     dayAndTime: (instant) => `${day(instant)}, ${time(instant)}`,
     date,

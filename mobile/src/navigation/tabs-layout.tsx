@@ -2,21 +2,27 @@ import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useApprovalCount } from "../features/approvals/approval-items.ts";
 import { isManager, useMembership } from "../features/workplace/membership.ts";
 import { Icon } from "../ui/icon.tsx";
 import { FONTS, useColors } from "../ui/theme.ts";
 
 const BAR_HEIGHT = 58;
 
-type TabIcon = "cafe" | "people" | "document-text" | "time" | "calendar";
+type TabIcon = "cafe" | "checkmark-circle" | "people" | "document-text" | "time" | "calendar";
 
 export function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const manages = isManager(useMembership());
+  const approvalCount = useApprovalCount();
   return (
     <Tabs screenOptions={useBarOptions()}>
       <Tabs.Protected guard={manages} redirectTo="clock">
         <Tabs.Screen name="index" options={tab(t("tabs.onShift"), "cafe")} />
+        <Tabs.Screen
+          name="approvals"
+          options={tab(t("approvals.title"), "checkmark-circle", approvalCount)}
+        />
         <Tabs.Screen name="staff" options={tab(t("staff.title"), "people")} />
         <Tabs.Screen name="report" options={tab(t("tabs.report"), "document-text")} />
       </Tabs.Protected>
@@ -28,10 +34,11 @@ export function TabsLayout(): ReactNode {
   );
 }
 
-function tab(title: string, icon: TabIcon): BottomTabNavigationOptions {
+function tab(title: string, icon: TabIcon, count = 0): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    tabBarBadge: count || undefined,
+    tabBarAccessibilityLabel: count ? `${title}, ${count}` : title,
     tabBarIcon: ({ focused }) =>
       focused ? <Icon name={icon} color="accent" /> : <Icon name={`${icon}-outline`} />,
   };
@@ -43,6 +50,11 @@ function useBarOptions(): BottomTabNavigationOptions {
     headerShown: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.neutral,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.attention,
+      color: colors.card,
+      fontFamily: FONTS.medium,
+    },
     tabBarLabelPosition: "below-icon",
     tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
     // Five labels share the width, and cannot grow.

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useNotifications } from "../features/notifications/use-notifications.ts";
 import { LiveUpdates } from "../features/on-shift/live-updates.ts";
 import {
   isManager,
@@ -7,8 +8,22 @@ import {
   useChosenMembership,
 } from "../features/workplace/membership.ts";
 
+const MANAGER_SCREENS = [
+  "tags",
+  "label-tag",
+  "invite",
+  "members/[id]/index",
+  "members/[id]/add-shift",
+  "shifts/[id]/edit",
+  "shifts/[id]/void",
+  "shifts/[id]/reply",
+  "requests/[id]/adjust",
+  "requests/[id]/reject",
+];
+
 export function WorkplaceLayout(): ReactNode {
   const membership = useChosenMembership();
+  useNotifications();
   if (!membership) return null;
 
   return (
@@ -17,10 +32,9 @@ export function WorkplaceLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={isManager(membership)} redirectTo="(tabs)">
-          <Stack.Screen name="tags" />
-          <Stack.Screen name="label-tag" />
-          <Stack.Screen name="invite" />
-          <Stack.Screen name="members/[id]/index" />
+          {MANAGER_SCREENS.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
         </Stack.Protected>
       </Stack>
     </MembershipContext>

@@ -1,7 +1,7 @@
 import type { ClockState } from "@staff-clock/core/api/scans";
 import { atMost } from "@staff-clock/core/clock";
 import { SECOND_MS } from "@staff-clock/core/time";
-import type { StoreApi } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Api } from "../api/api.ts";
 import type { Device } from "../device/device.ts";
 import type { Session } from "../session/session.ts";

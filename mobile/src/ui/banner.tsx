@@ -1,7 +1,8 @@
+import { useRouter } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet } from "react-native";
-import { explain } from "../i18n/explain.ts";
+import { useExplain } from "../i18n/use-explain.ts";
 import { Icon, type IconName } from "./icon.tsx";
 import { Column, Row } from "./layout.tsx";
 import { Text } from "./text.tsx";
@@ -52,9 +53,42 @@ export function Announcement(props: Props): ReactNode {
   return <Banner {...props} />;
 }
 
-export function Problem({ error }: { error: unknown }): ReactNode {
+type LinkProps = Required<Pick<Props, "tone" | "icon" | "title">> & { href: string };
+
+/** A one-line banner that opens a screen. */
+export function LinkBanner({ tone, icon, title, href }: LinkProps): ReactNode {
+  const router = useRouter();
+  const backgroundColor = useColors()[`${tone}Soft`];
+  return (
+    <Touchable
+      aria-label={title}
+      onPress={() => router.navigate(href)}
+      style={[styles.link, { backgroundColor }]}
+    >
+      <Row>
+        <Icon name={icon} color={tone} />
+        <Column fill>
+          <Text variant="strong" color={tone}>
+            {title}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" color={tone} size={16} />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function Problem({
+  error,
+  onDismiss,
+}: {
+  error: unknown;
+  onDismiss?: () => void;
+}): ReactNode {
   const { t } = useTranslation();
-  return error ? <Announcement tone="harm" title={explain(t, error)} /> : null;
+  const explain = useExplain();
+  const action = onDismiss && { label: t("common.dismiss"), onPress: onDismiss };
+  return error ? <Announcement tone="harm" title={explain(error)} action={action} /> : null;
 }
 
 export function useAnnouncement(message: string | undefined): void {
@@ -65,6 +99,7 @@ export function useAnnouncement(message: string | undefined): void {
 
 const styles = StyleSheet.create({
   banner: { alignItems: "flex-start", padding: SPACE.m, borderRadius: RADIUS.field },
+  link: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, borderRadius: RADIUS.field },
   action: { alignSelf: "flex-start", marginTop: -SPACE.xs, marginBottom: -SPACE.m },
   actionLabel: { textDecorationLine: "underline" },
 });

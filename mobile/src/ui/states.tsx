@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { explain } from "../i18n/explain.ts";
+import { useExplain } from "../i18n/use-explain.ts";
 import { Banner } from "./banner.tsx";
 import { Button } from "./button.tsx";
 import { IconBadge, type IconName } from "./icon.tsx";
@@ -13,11 +13,12 @@ import { SPACE, useColors } from "./theme.ts";
 /** Loading, failed, or showing an older reply. Nothing while the query is up to date. */
 export function QueryState({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation();
+  const explain = useExplain();
   const retry = (): void => void query.refetch();
 
   if (query.data === undefined) {
     if (!query.isError || query.isFetching) return <Loading />;
-    return <Failure message={explain(t, query.error)} onRetry={retry} />;
+    return <Failure message={explain(query.error)} onRetry={retry} />;
   }
   if (!query.isError) return null;
   const action = { label: t("common.retry"), onPress: retry };

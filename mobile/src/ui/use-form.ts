@@ -13,7 +13,7 @@ import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 import type { Api } from "../api/api.ts";
 import { useWrite } from "../api/use-api.ts";
-import { explain } from "../i18n/explain.ts";
+import { useExplain } from "../i18n/use-explain.ts";
 import { useServices } from "../services-context.ts";
 
 interface Options<Typed extends FieldValues, Clean, Reply> {
@@ -39,7 +39,7 @@ export interface Form<Typed extends FieldValues, Clean> extends Pick<
 export function useForm<Typed extends FieldValues, Clean extends FieldValues, Reply>(
   options: Options<Typed, Clean, Reply>,
 ): Form<Typed, Clean> {
-  const { t } = useTranslation();
+  const explain = useExplain();
   const write = useWrite(options.send);
   const { control, setValue, setError, getValues, handleSubmit, formState } = useHookForm<
     Typed,
@@ -65,7 +65,7 @@ export function useForm<Typed extends FieldValues, Clean extends FieldValues, Re
 
   function onError(error: Error): void {
     const field = fieldOf(error);
-    if (field) setError(field, { message: explain(t, error) });
+    if (field) setError(field, { message: explain(error) });
   }
 
   function submit(): void {

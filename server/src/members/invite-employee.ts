@@ -1,4 +1,5 @@
 import type { Invite, Member } from "@staff-clock/core/api/members";
+import { Refusal } from "@staff-clock/core/refusals";
 import { addMs, DAY_MS } from "@staff-clock/core/time";
 import { INVITE_CODE_LENGTH, INVITE_SYMBOLS } from "@staff-clock/core/typed-input";
 import { randomInt, randomUUID } from "node:crypto";

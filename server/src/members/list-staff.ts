@@ -1,4 +1,5 @@
 import type { StaffMember } from "@staff-clock/core/api/members";
+import { Refusal } from "@staff-clock/core/refusals";
 import type { Services } from "../services.ts";
 
 export const MEMBER_COLUMNS = [
@@ -11,9 +12,20 @@ export const MEMBER_COLUMNS = [
 // Not left to the database, whose collation is the operator's choice.
 const NAME_ORDER = new Intl.Collator("he", { numeric: true });
 
-export async function listStaff(
+export function listStaff(services: Services, workplaceId: string): Promise<StaffMember[]> {
+  return listStaffBy(services, "members.workplaceId", workplaceId);
+}
+
+export async function findStaffMember(services: Services, id: string): Promise<StaffMember> {
+  const [member] = await listStaffBy(services, "members.id", id);
+  if (!member) throw new Refusal("not_found");
+  return member;
+}
+
+async function listStaffBy(
   { db, clock }: Services,
-  workplaceId: string,
+  column: "members.id" | "members.workplaceId",
+  id: string,
 ): Promise<StaffMember[]> {
   const rows = await db
     .selectFrom("members")
@@ -24,7 +36,7 @@ export async function listStaff(
         .on("expiresAt", ">", clock.now()),
     )
     .select([...MEMBER_COLUMNS, "code", "expiresAt"])
-    .where("members.workplaceId", "=", workplaceId)
+    .where(column, "=", id)
     .orderBy("createdAt")
     .execute();
 

@@ -4,13 +4,18 @@ import type { Server } from "../http/create-http-server.ts";
 import type { Services } from "../services.ts";
 import { acceptInvite } from "./accept-invite.ts";
 import { inviteEmployee } from "./invite-employee.ts";
-import { listStaff } from "./list-staff.ts";
+import { findStaffMember, listStaff } from "./list-staff.ts";
 
 export function addMemberRoutes(server: Server, services: Services): void {
   server.route({
     ...membersApi.list,
     config: { access: { record: "workplace", allow: ["manager"] } },
     handler: ({ params }) => listStaff(services, params.id),
+  });
+  server.route({
+    ...membersApi.get,
+    config: { access: { record: "member", allow: ["manager"] } },
+    handler: ({ params }) => findStaffMember(services, params.id),
   });
   server.route({
     ...membersApi.invite,

@@ -21,8 +21,8 @@ export function ReportSummary({ report }: { report: Report }): ReactNode {
       {warnings.length > 0 && (
         <Banner tone="attention" icon="warning" title={title} detail={t("report.notCounted")} />
       )}
-      {warnings.map((warning) => (
-        <WarningRow key={warning.shiftId} warning={warning} />
+      {warnings.map((warning, index) => (
+        <WarningRow key={index} warning={warning} />
       ))}
       <Card>
         <Row>
@@ -46,7 +46,7 @@ function WarningRow({ warning }: { warning: Warning }): ReactNode {
       title={warning.displayName}
       detail={format.dayAndTime(warning.at)}
       pills={<Pill tone="attention" label={t(`report.warning.${warning.kind}`)} />}
-      onPress={() => router.navigate(`/shifts/${warning.shiftId}`)}
+      onPress={() => router.navigate(warning.shiftId ? `/shifts/${warning.shiftId}` : "/approvals")}
     />
   );
 }

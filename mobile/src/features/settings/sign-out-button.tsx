@@ -1,4 +1,3 @@
-import { authApi } from "@staff-clock/core/api/auth";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +7,7 @@ import { useOutboxEntries } from "../clock/use-clock.ts";
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
-  const { device, api, session } = useServices();
+  const { device, signOut } = useServices();
   const count = useOutboxEntries().filter((entry) => entry.kind === "scan").length;
   const { mutate, isPending } = useMutation({ mutationFn: askThenSignOut });
 
@@ -20,9 +19,7 @@ export function SignOutButton(): ReactNode {
       cancelLabel: t("common.cancel"),
       destructive: count > 0,
     });
-    if (!confirmed) return;
-    // A borrowed phone must let go of the account even with no network.
-    await Promise.allSettled([api.call(authApi.signOut), session.end()]);
+    if (confirmed) await signOut();
   }
 
   return (

@@ -1,7 +1,11 @@
 import { membersApi } from "@staff-clock/core/api/members";
-import { useLocalSearchParams } from "expo-router";
+import { shiftsApi } from "@staff-clock/core/api/shifts";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { useRead } from "../../api/use-api.ts";
+import { Button } from "../../ui/button.tsx";
+import { Row } from "../../ui/layout.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { MemberMonth } from "../shifts/member-month.tsx";
 import { useMembership } from "../workplace/membership.ts";
@@ -9,15 +13,35 @@ import { InviteCard } from "./invite-card.tsx";
 
 export function MemberScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { workplace } = useMembership();
-  const staff = useRead(membersApi.list, { id: workplace.id });
-  const { displayName = "", invite } = staff.data?.find((member) => member.id === id) ?? {};
+  const { displayName = "", invite } = useRead(membersApi.get, { id }).data ?? {};
   return (
-    <Screen title={displayName} subtitle={workplace.name}>
+    <Screen title={displayName} footer={<RecordButtons memberId={id} />}>
       <MemberMonth
         memberId={id}
         header={invite && <InviteCard name={displayName} invite={invite} />}
       />
     </Screen>
+  );
+}
+
+function RecordButtons({ memberId }: { memberId: string }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openShifts = useRead(shiftsApi.listOpen, { id: useMembership().workplace.id });
+  const openShift = openShifts.data?.find((shift) => shift.memberId === memberId);
+  const addShift = `/members/${memberId}/add-shift`;
+  const clocking = openShift
+    ? { label: t("corrections.close"), href: `/shifts/${openShift.id}/edit?close=yes` }
+    : { label: t("corrections.clockIn"), href: `${addShift}?open=yes` };
+  return (
+    <Row gap="s">
+      <Button grow label={clocking.label} onPress={() => router.navigate(clocking.href)} />
+      <Button
+        grow
+        look="secondary"
+        label={t("corrections.add")}
+        onPress={() => router.navigate(addShift)}
+      />
+    </Row>
   );
 }

@@ -1,0 +1,12 @@
+import type { Notifications } from "@staff-clock/mobile/device/device.ts";
+import { onChangeOf } from "./surroundings.ts";
+
+export const pushToken = sessionStorage.getItem("push-token") ?? crypto.randomUUID();
+sessionStorage.setItem("push-token", pushToken);
+
+export const browserNotifications: Notifications = {
+  setUp: async (channels) => console.info("Notification channels:", channels),
+  getPushToken: async () => pushToken,
+  onReceive: (listener) => onChangeOf("pushCount", listener),
+  onTap: (listener) => onChangeOf("tapped", listener),
+};

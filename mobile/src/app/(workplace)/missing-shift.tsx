@@ -1,0 +1,1 @@
+export { MissingShiftScreen as default } from "../../features/corrections/missing-shift-screen.tsx";

@@ -1,0 +1,1 @@
+export { AdjustRequestScreen as default } from "../../../../features/approvals/decision-screens.tsx";

@@ -1,0 +1,1 @@
+export { RejectRequestScreen as default } from "../../../../features/approvals/decision-screens.tsx";

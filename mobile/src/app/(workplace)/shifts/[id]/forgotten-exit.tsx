@@ -1,0 +1,1 @@
+export { ForgottenExitScreen as default } from "../../../../features/corrections/forgotten-exit-screen.tsx";

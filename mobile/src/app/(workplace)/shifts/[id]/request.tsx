@@ -1,0 +1,1 @@
+export { RequestCorrectionScreen as default } from "../../../../features/corrections/request-correction-screen.tsx";

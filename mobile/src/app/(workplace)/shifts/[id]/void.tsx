@@ -1,0 +1,1 @@
+export { VoidShiftScreen as default } from "../../../../features/corrections/void-shift-screen.tsx";

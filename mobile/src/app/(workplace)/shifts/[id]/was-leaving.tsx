@@ -1,0 +1,1 @@
+export { WasLeavingScreen as default } from "../../../../features/corrections/was-leaving-screen.tsx";

@@ -1,0 +1,56 @@
+import { dateToShow, requestsApi, type CorrectionRequest } from "@staff-clock/core/api/requests";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useRead } from "../../api/use-api.ts";
+import { Card } from "../../ui/layout.tsx";
+import { List } from "../../ui/list.tsx";
+import { Screen } from "../../ui/screen.tsx";
+import { EmptyState } from "../../ui/states.tsx";
+import { Text } from "../../ui/text.tsx";
+import { Touchable } from "../../ui/touchable.tsx";
+import { useFormat, useMembership } from "../workplace/membership.ts";
+import { RequestState, RequestSummary } from "./request-summary.tsx";
+
+export function MyRequestsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id, workplace } = useMembership();
+  const requests = useRead(requestsApi.listOwn, { id });
+  return (
+    <Screen title={t("requests.mine")} subtitle={workplace.name}>
+      <List
+        query={requests}
+        items={requests.data}
+        keyOf={(request) => request.id}
+        renderItem={(request) => <OwnRequest request={request} />}
+        empty={
+          <EmptyState
+            icon="paper-plane-outline"
+            title={t("requests.empty")}
+            hint={t("requests.emptyHint")}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function OwnRequest({ request }: { request: CorrectionRequest }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const router = useRouter();
+  const { kind, shiftId, decidedByName: name, decisionReason: words } = request;
+  const card = (
+    <Card gap="xs">
+      <Text variant="strong">{`${t(`requests.kind.${kind}`)} · ${format.day(dateToShow(request))}`}</Text>
+      <RequestSummary request={request} />
+      <RequestState request={request} />
+      {words ? <Text>{t("requests.decisionReason", { name, words })}</Text> : null}
+    </Card>
+  );
+  return shiftId ? (
+    <Touchable onPress={() => router.navigate(`/shifts/${shiftId}`)}>{card}</Touchable>
+  ) : (
+    card
+  );
+}

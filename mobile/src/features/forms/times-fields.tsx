@@ -1,0 +1,96 @@
+import { instantsShowing, wallClock } from "@staff-clock/core/calendar";
+import { MAX_SHIFT_MS } from "@staff-clock/core/shift-times";
+import {
+  addMs,
+  earlierOf,
+  HOUR_MS,
+  MINUTE_MS,
+  minutesBetween,
+  msBetween,
+} from "@staff-clock/core/time";
+import type { ReactNode } from "react";
+import { useController, type Control, type FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Banner } from "../../ui/banner.tsx";
+import { useNow } from "../../ui/use-now.ts";
+import { useFormat, useMembership } from "../workplace/membership.ts";
+import { TimeField } from "./time-field.tsx";
+import type { PickedTimes, TypedTimes } from "./times-schema.ts";
+
+const USUAL_SHIFT_MS = 8 * HOUR_MS;
+
+export interface TimesFieldsProps {
+  /** Asks for this time alone. The other is settled. */
+  only?: "start" | "end";
+  suggestedEnd?: Date | null;
+  /** Offers to take the end away, leaving the shift open. */
+  mayLeaveOpen?: boolean;
+}
+
+type Props = TimesFieldsProps & { control: Control<TypedTimes, unknown, FieldValues> };
+
+export function TimesFields({ control, only, suggestedEnd, mayLeaveOpen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(MINUTE_MS);
+  const zone = useMembership().workplace.timezone;
+  const start = useController({ control, name: "startAt", rules: { deps: "endAt" } });
+  const end = useController({ control, name: "endAt" });
+  const [startAt, endAt] = [start.field.value, end.field.value];
+
+  function changeStart(value: Date | null, picked: "date" | "time"): void {
+    // A new date moves the whole shift.
+    if (picked === "date" && !only && value && startAt && endAt) {
+      const movedMs = msBetween(wallClock(startAt, zone), wallClock(value, zone));
+      end.field.onChange(instantsShowing(addMs(wallClock(endAt, zone), movedMs), zone)[0] ?? null);
+    }
+    start.field.onChange(value);
+  }
+
+  const afterStart = (ms: number): Date => (startAt ? earlierOf(addMs(startAt, ms), now) : now);
+  const beforeEnd = (ms: number): Date => addMs(endAt ?? now, -ms);
+  return (
+    <>
+      {only !== "end" && (
+        <TimeField
+          label={t("shifts.start")}
+          value={startAt}
+          suggestion={endAt ? beforeEnd(USUAL_SHIFT_MS) : now}
+          bounds={only ? { min: beforeEnd(MAX_SHIFT_MS), max: beforeEnd(0) } : { max: now }}
+          error={start.fieldState.error?.message}
+          onChange={changeStart}
+        />
+      )}
+      {only !== "start" && (
+        <TimeField
+          label={t("shifts.end")}
+          value={endAt}
+          suggestion={suggestedEnd ?? afterStart(USUAL_SHIFT_MS)}
+          bounds={{ min: startAt ?? undefined, max: afterStart(MAX_SHIFT_MS) }}
+          error={end.fieldState.error?.message}
+          onChange={(value) => end.field.onChange(value)}
+        />
+      )}
+      <Length
+        startAt={startAt}
+        endAt={endAt}
+        onLeaveOpen={mayLeaveOpen ? () => end.field.onChange(null) : null}
+      />
+    </>
+  );
+}
+
+function Length({
+  startAt,
+  endAt,
+  onLeaveOpen,
+}: PickedTimes & { onLeaveOpen: (() => void) | null }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!endAt && onLeaveOpen)
+    return <Banner tone="neutral" icon="play" title={t("times.staysOpen")} />;
+  if (!startAt || !endAt || endAt <= startAt) return null;
+
+  const title = t("times.length", { length: format.length(minutesBetween(startAt, endAt)) });
+  const action = onLeaveOpen && { label: t("times.leaveOpen"), onPress: onLeaveOpen };
+  return <Banner tone="accent" icon="hourglass-outline" title={title} action={action} />;
+}
