@@ -30,7 +30,6 @@ export const REFUSALS = {
   tag_unknown: { status: 422, message: "This tag isn't registered to your workplace." },
   tag_switched_off: { status: 422, message: "This tag is switched off." },
   member_removed: { status: 403, message: "You are no longer on this workplace's staff." },
-  scan_does_not_fit: { status: 409, message: "This scan does not fit your recorded shifts." },
 
   end_not_after_start: { status: 422, message: "A shift must end after it starts." },
   time_in_future: { status: 422, message: "This time is in the future." },

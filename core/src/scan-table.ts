@@ -1,4 +1,5 @@
-import type { HeldReason, Intent } from "./api/scans.ts";
+import type { HeldReason } from "./api/requests.ts";
+import type { Intent } from "./api/scans.ts";
 import type { Shift } from "./api/shifts.ts";
 import { isLate } from "./scan-time.ts";
 import { checkShiftTimes } from "./shift-times.ts";
@@ -12,6 +13,7 @@ const DOUBTFUL_AFTER_LEAVING_MS = HOUR_MS;
 export interface TimedScan {
   intent: Intent;
   scannedAt: Date;
+  clockMoved?: boolean;
 }
 
 /** What is known of the scanned tag, and of the user as a member of that tag's workplace. */
@@ -36,13 +38,14 @@ export type ScanDecision =
   | { outcome: "held"; reason: HeldReason }
   | { outcome: "refused"; code: "tag_unknown" | "tag_switched_off" | "member_removed" };
 
+/** The table's first row. A tag in none of the user's workplaces has no facts to judge by. */
+export const UNKNOWN_TAG = { outcome: "refused", code: "tag_unknown" } as const;
+
 /**
  * The scan table of docs/rules.md: the first row that fits decides. The server decides with it and
- * the phone predicts with it. `facts` is null when the tag is in none of the user's workplaces.
+ * the phone predicts with it.
  */
-export function decideScan(scan: TimedScan, facts: ScanFacts | null, now: Date): ScanDecision {
-  if (!facts) return { outcome: "refused", code: "tag_unknown" };
-
+export function decideScan(scan: TimedScan, facts: ScanFacts, now: Date): ScanDecision {
   if (facts.memberRemoved || !facts.tagActive) {
     const code = facts.memberRemoved ? "member_removed" : "tag_switched_off";
     // A late scan may have been made while it was still allowed.
@@ -52,6 +55,7 @@ export function decideScan(scan: TimedScan, facts: ScanFacts | null, now: Date):
   const openShift = openShiftAmong(facts.recentShifts);
   if (isDoubleTap(scan, facts)) return { outcome: "ignored", openShift };
   if (msBetween(scan.scannedAt, now) > MAX_SCAN_AGE_MS) return held("too_old");
+  if (scan.clockMoved) return held("clock_moved");
 
   const effect = effectOf(scan, openShift);
   if (effect.outcome === "clocked_in" && scan.intent === "out") return held("not_on_shift");

@@ -12,7 +12,7 @@ export function minutesBetween(from: Date, to: Date): number {
   return Math.floor(msBetween(from, to) / MINUTE_MS);
 }
 
-export function isSameTime(first: Date | null, second: Date | null): boolean {
+export function isSameTime(first?: Date | null, second?: Date | null): boolean {
   return first?.getTime() === second?.getTime();
 }
 

@@ -1,6 +1,7 @@
 import { systemClock } from "@staff-clock/core/clock";
 import { createSmtpMailer } from "./auth/mailer.ts";
 import { buildServer } from "./build-server.ts";
+import { startChores } from "./chores.ts";
 import { migrate } from "./db/migrate.ts";
 import { createExpoPush } from "./notifications/expo-push.ts";
 import { openServices } from "./services.ts";
@@ -21,6 +22,7 @@ async function start(): Promise<void> {
   };
   const services = await openServices(adapters, settings.SESSION_SECRET);
   const server = await buildServer(services, { level: "info" });
+  await startChores(services);
   await server
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch(blame("HOST and PORT cannot be listened on"));

@@ -1,9 +1,12 @@
 import * as z from "zod";
 import type { Endpoint } from "./endpoint.ts";
-import { memberSchema } from "./members.ts";
+import { locationConsentSchema, memberSchema } from "./members.ts";
 import { workplaceSchema } from "./workplaces.ts";
 
-const membershipSchema = memberSchema.extend({ workplace: workplaceSchema });
+const membershipSchema = memberSchema.extend({
+  locationConsent: locationConsentSchema,
+  workplace: workplaceSchema,
+});
 export type Membership = z.infer<typeof membershipSchema>;
 
 const accountSchema = z.object({ email: z.string(), memberships: z.array(membershipSchema) });

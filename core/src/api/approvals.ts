@@ -7,6 +7,8 @@ import { shiftSchema } from "./shifts.ts";
 const approvalsSchema = z.object({
   requests: z.array(requestSchema),
   disputes: z.array(changeSchema),
+  /** Still open, though their owners have left the area. */
+  shiftsLeftOpen: z.array(shiftSchema),
   shiftsNeedingExit: z.array(shiftSchema),
 });
 export type Approvals = z.infer<typeof approvalsSchema>;

@@ -1,6 +1,13 @@
 import * as z from "zod";
 import { inviteCodeSchema, nameSchema } from "../typed-input.ts";
-import { idParams, idSchema, instantSchema, newIdSchema, type Endpoint } from "./endpoint.ts";
+import {
+  emptyReply,
+  idParams,
+  idSchema,
+  instantSchema,
+  newIdSchema,
+  type Endpoint,
+} from "./endpoint.ts";
 
 export const memberSchema = z.object({
   id: idSchema,
@@ -9,6 +16,12 @@ export const memberSchema = z.object({
   status: z.enum(["invited", "active", "removed"]),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+export const locationConsentSchema = z.enum(["unasked", "granted", "declined"]);
+export type LocationConsent = z.infer<typeof locationConsentSchema>;
+
+export const consentAnswerSchema = locationConsentSchema.exclude(["unasked"]);
+export type ConsentAnswer = z.infer<typeof consentAnswerSchema>;
 
 const inviteSchema = z.object({ code: z.string(), expiresAt: instantSchema });
 export type Invite = z.infer<typeof inviteSchema>;
@@ -53,6 +66,16 @@ export const membersApi = {
       summary: "Join a workplace with an invite code",
       body: z.object({ code: inviteCodeSchema }),
       response: { 200: z.object({ workplaceId: idSchema }) },
+    },
+  },
+  setLocationConsent: {
+    method: "PUT",
+    url: "/members/:id/location-consent",
+    schema: {
+      summary: "Allow or decline the reminder on leaving",
+      params: idParams,
+      body: z.object({ consent: consentAnswerSchema }),
+      response: { 200: emptyReply },
     },
   },
 } satisfies Record<string, Endpoint>;

@@ -8,6 +8,7 @@ const shiftNoteSchema = z.enum([
   "end_synced_late",
   "start_by_hand",
   "end_by_hand",
+  "held_scan",
   "disputed",
   "self_approved",
   "clock_change",

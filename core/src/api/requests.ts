@@ -2,6 +2,20 @@ import * as z from "zod";
 import { reasonSchema, remarkSchema } from "../typed-input.ts";
 import { idParams, idSchema, instantSchema, minuteSchema, type Endpoint } from "./endpoint.ts";
 
+export const heldReasonSchema = z.enum([
+  "tag_switched_off",
+  "member_removed",
+  "too_old",
+  "clock_moved",
+  "not_on_shift",
+  "already_on_shift",
+  "times_conflict",
+]);
+export type HeldReason = z.infer<typeof heldReasonSchema>;
+
+const heldScanSchema = z.object({ id: idSchema, heldReason: heldReasonSchema, late: z.boolean() });
+export type HeldScan = z.infer<typeof heldScanSchema>;
+
 export const requestSchema = z.object({
   id: idSchema,
   kind: z.enum(["exit_claim", "correction", "missing_shift"]),
@@ -15,6 +29,9 @@ export const requestSchema = z.object({
   /** A request changes only the times it names. */
   proposedStart: instantSchema.nullable(),
   proposedEnd: instantSchema.nullable(),
+  /** The held scan that a proposed time came from, if it came from one. */
+  startScan: heldScanSchema.nullable(),
+  endScan: heldScanSchema.nullable(),
   reason: z.string().nullable(),
   createdAt: instantSchema,
   state: z.enum(["pending", "approved", "rejected", "superseded"]),

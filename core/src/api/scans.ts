@@ -1,20 +1,13 @@
 import * as z from "zod";
 import { uidSchema } from "../typed-input.ts";
 import { idSchema, instantSchema, type Endpoint } from "./endpoint.ts";
+import { locationConsentSchema } from "./members.ts";
+import { heldReasonSchema } from "./requests.ts";
 import { shiftSchema } from "./shifts.ts";
+import { workplaceSchema } from "./workplaces.ts";
 
 export const intentSchema = z.enum(["in", "out"]);
 export type Intent = z.infer<typeof intentSchema>;
-
-export const heldReasonSchema = z.enum([
-  "tag_switched_off",
-  "member_removed",
-  "too_old",
-  "not_on_shift",
-  "already_on_shift",
-  "times_conflict",
-]);
-export type HeldReason = z.infer<typeof heldReasonSchema>;
 
 const scanSchema = z.object({
   id: idSchema,
@@ -22,14 +15,18 @@ const scanSchema = z.object({
   intent: intentSchema,
   deviceTime: instantSchema,
   sentAt: instantSchema,
+  /** How far the server's clock was ahead of the phone's, as last seen before the scan. */
+  serverAheadMs: z.number().optional(),
 });
 export type Scan = z.infer<typeof scanSchema>;
 
 const scanReplySchema = z.object({
-  outcome: z.enum(["clocked_in", "clocked_out", "ignored"]),
+  outcome: z.enum(["clocked_in", "clocked_out", "ignored", "held"]),
+  heldReason: heldReasonSchema.nullable(),
   workplaceId: idSchema,
+  memberId: idSchema,
   scannedAt: instantSchema,
-  /** The shift that the scan opened or closed; for an ignored scan, the open one, if any. */
+  /** The shift that the scan opened or closed; for an ignored scan, any open one; null if held. */
   shift: shiftSchema.nullable(),
 });
 export type ScanReply = z.infer<typeof scanReplySchema>;
@@ -41,6 +38,9 @@ export const clockStateSchema = z.object({
   displayName: z.string(),
   /** The UIDs of the tags that are switched on; none for a removed member. */
   tagUids: z.array(z.string()),
+  /** Null for a removed member. */
+  area: workplaceSchema.pick({ lat: true, lng: true, radiusM: true }).nullable(),
+  locationConsent: locationConsentSchema,
   lastClockedAt: instantSchema.nullable(),
   recentShifts: z.array(shiftSchema),
   /** The workplace's date when the two totals were added up, over closed shifts. */

@@ -1,8 +1,18 @@
 import * as z from "zod";
 import { reasonSchema } from "../typed-input.ts";
 import { changeSchema } from "./changes.ts";
-import { idParams, idSchema, instantSchema, minuteSchema, type Endpoint } from "./endpoint.ts";
+import {
+  emptyReply,
+  idParams,
+  idSchema,
+  instantSchema,
+  minuteSchema,
+  type Endpoint,
+} from "./endpoint.ts";
 import { requestSchema } from "./requests.ts";
+
+/** A held scan and an employee's claim count only once a manager has approved them. */
+const timeSourceSchema = z.enum(["tag", "held_scan", "employee_claim", "manager"]);
 
 export const shiftSchema = z.object({
   id: idSchema,
@@ -15,8 +25,8 @@ export const shiftSchema = z.object({
   endAt: instantSchema.nullable(),
   /** The end that a pending request proposes for this unfinished shift. */
   claimedEndAt: instantSchema.nullable(),
-  startSource: z.enum(["tag", "employee_claim", "manager"]),
-  endSource: z.enum(["tag", "employee_claim", "manager"]).nullable(),
+  startSource: timeSourceSchema,
+  endSource: timeSourceSchema.nullable(),
   startSyncedLate: z.boolean(),
   endSyncedLate: z.boolean(),
   leftAreaAt: instantSchema.nullable(),
@@ -100,6 +110,16 @@ export const shiftsApi = {
       params: idParams,
       body: z.object({ reason: reasonSchema }),
       response: { 200: shiftSchema },
+    },
+  },
+  recordAreaExit: {
+    method: "POST",
+    url: "/shifts/:id/area-exit",
+    schema: {
+      summary: "Say when, and never where, the employee left the area",
+      params: idParams,
+      body: z.object({ deviceTime: instantSchema, sentAt: instantSchema }),
+      response: { 200: emptyReply },
     },
   },
 } satisfies Record<string, Endpoint>;

@@ -15,7 +15,7 @@ export async function findAccount(db: Db, userId: string): Promise<Account> {
 export function listMemberships(db: Db, userId: string): Promise<Membership[]> {
   return db
     .selectFrom("members")
-    .select(MEMBER_COLUMNS)
+    .select([...MEMBER_COLUMNS, "locationConsent"])
     .select((query) => {
       const workplace = query
         .selectFrom("workplaces")

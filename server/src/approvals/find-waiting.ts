@@ -3,18 +3,20 @@ import { addMs, DAY_MS } from "@staff-clock/core/time";
 import { listOpenDisputes, listUnansweredEdits } from "../changes/find-changes.ts";
 import { listPendingOrRejectedSince, listPendingRequests } from "../requests/find-requests.ts";
 import type { Services } from "../services.ts";
-import { listShiftsNeedingExit } from "../shifts/find-shifts.ts";
+import { listOpenShifts, listShiftsNeedingExit } from "../shifts/find-shifts.ts";
 
 // A push may never arrive, so the Clock screen tells of a rejection too.
 const REJECTION_SHOWS_FOR_MS = 3 * DAY_MS;
 
 export async function findApprovals({ db }: Services, workplaceId: string): Promise<Approvals> {
-  const [requests, disputes, shiftsNeedingExit] = await Promise.all([
+  const [requests, disputes, shiftsNeedingExit, openShifts] = await Promise.all([
     listPendingRequests(db, { workplaceId }),
     listOpenDisputes(db, workplaceId),
     listShiftsNeedingExit(db, { workplaceId }),
+    listOpenShifts(db, workplaceId),
   ]);
-  return { requests, disputes, shiftsNeedingExit };
+  const shiftsLeftOpen = openShifts.filter((shift) => shift.leftAreaAt);
+  return { requests, disputes, shiftsNeedingExit, shiftsLeftOpen };
 }
 
 export async function findInbox({ db, clock }: Services, memberId: string): Promise<Inbox> {

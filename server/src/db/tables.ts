@@ -1,5 +1,5 @@
 import type { Change } from "@staff-clock/core/api/changes";
-import type { Member } from "@staff-clock/core/api/members";
+import type { LocationConsent, Member } from "@staff-clock/core/api/members";
 import type { CorrectionRequest } from "@staff-clock/core/api/requests";
 import type { Intent, ScanReply } from "@staff-clock/core/api/scans";
 import type { ShiftStatus, TimeSource } from "@staff-clock/core/api/shifts";
@@ -49,6 +49,7 @@ export interface Tables {
     displayName: string;
     role: Member["role"];
     status: Member["status"];
+    locationConsent: Generated<LocationConsent>;
     createdAt: Date;
   };
   invites: {
@@ -84,6 +85,7 @@ export interface Tables {
     endSyncedLate: Generated<boolean>;
     status: ShiftStatus;
     leftAreaAt: Date | null;
+    remindedAt: Date | null;
     createdAt: Date;
   };
   clockEvents: {
@@ -103,6 +105,8 @@ export interface Tables {
     shiftId: string | null;
     proposedStart: Date | null;
     proposedEnd: Date | null;
+    startScanId: string | null;
+    endScanId: string | null;
     reason: string | null;
     createdAt: Date;
     state: Generated<CorrectionRequest["state"]>;
@@ -139,11 +143,15 @@ export interface Tables {
     id: string;
     userId: string;
     memberId: string | null;
-    intent: Intent;
-    scannedAt: Date;
-    outcome: ScanReply["outcome"] | "refused";
-    refusalCode: RefusalCode | null;
+    tagId: string | null;
     shiftId: string | null;
-    createdAt: Date;
+    intent: Intent;
+    deviceTime: Date;
+    serverTime: Date;
+    scannedAt: Date;
+    late: boolean;
+    outcome: ScanReply["outcome"] | "refused";
+    heldReason: ScanReply["heldReason"];
+    refusalCode: RefusalCode | null;
   };
 }

@@ -1,10 +1,12 @@
 import { membersApi } from "@staff-clock/core/api/members";
 import { callerOf } from "../http/access.ts";
 import type { Server } from "../http/create-http-server.ts";
+import { emptyAfter } from "../http/empty-reply.ts";
 import type { Services } from "../services.ts";
 import { acceptInvite } from "./accept-invite.ts";
 import { inviteEmployee } from "./invite-employee.ts";
 import { findStaffMember, listStaff } from "./list-staff.ts";
+import { setLocationConsent } from "./set-location-consent.ts";
 
 export function addMemberRoutes(server: Server, services: Services): void {
   server.route({
@@ -26,5 +28,11 @@ export function addMemberRoutes(server: Server, services: Services): void {
     ...membersApi.acceptInvite,
     config: { access: "signed_in" },
     handler: (request) => acceptInvite(services, callerOf(request).userId, request.body.code),
+  });
+  server.route({
+    ...membersApi.setLocationConsent,
+    config: { access: { record: "member", allow: ["owner"] } },
+    handler: ({ params, body }) =>
+      emptyAfter(setLocationConsent(services.db, params.id, body.consent)),
   });
 }

@@ -64,6 +64,27 @@ export const NOTICES = {
     en: ({ date }) => ["Reply to your dispute", `A manager replied about ${date}`],
     he: ({ date }) => ["תשובה לערעור", `התקבלה תשובה לגבי המשמרת מ־${date}`],
   },
+  left_area: {
+    to: "managers",
+    channelId: "reminders",
+    en: ({ name, time }) => ["Shift still open", `${name} left the area at ${time}`],
+    he: ({ name, time }) => ["משמרת עדיין פתוחה", `זוהתה יציאה של ${name} מהאזור ב־${time}`],
+  },
+  long_shift: {
+    to: "managers",
+    channelId: "reminders",
+    en: ({ name, time }) => ["Open for 12 hours", `${name} has been on shift since ${time}`],
+    he: ({ name, time }) => ["משמרת פתוחה 12 שעות", `המשמרת של ${name} פתוחה מאז ${time}`],
+  },
+  forgotten_exit: {
+    to: "employee",
+    channelId: "reminders",
+    en: ({ time }) => [
+      "Still on shift?",
+      `You clocked in at ${time}. If you left, tap to say when`,
+    ],
+    he: ({ time }) => ["עדיין במשמרת?", `נכנסת ב־${time}. אם כבר יצאת, אפשר לעדכן כאן מתי`],
+  },
 } satisfies Record<string, Notice>;
 
 export type NoticeKind = keyof typeof NOTICES;

@@ -37,6 +37,7 @@ export function notesOn(shift: ClosedShift, marks: LogMarks, zone: string): Shif
   if (isByHand(shift.endSource)) notes.push("end_by_hand");
   if (shift.startSyncedLate) notes.push("start_synced_late");
   if (shift.endSyncedLate) notes.push("end_synced_late");
+  if ([shift.startSource, shift.endSource].includes("held_scan")) notes.push("held_scan");
   if (marks.get(shift.id)?.disputed) notes.push("disputed");
   if (marks.get(shift.id)?.selfApproved) notes.push("self_approved");
   if (zoneOffset(shift.startAt, zone) !== zoneOffset(shift.endAt, zone)) notes.push("clock_change");

@@ -30,9 +30,13 @@ export async function requestMissingShift(
   { startAt, endAt, reason }: { startAt: Date; endAt: Date; reason: string },
 ): Promise<CorrectionRequest> {
   await passGate(locked, { startAt, endAt });
-  // The same request, sent again after a lost reply, should not reach the manager twice.
-  await supersede(locked, (older) => !older.shiftId && isSameTime(older.proposedStart, startAt));
-  const draft = { proposedStart: startAt, proposedEnd: endAt, reason };
+  // A repeat after a lost reply, or the rest of a held scan's shift, is not a second shift.
+  const older = await supersede(
+    locked,
+    ({ shiftId, proposedStart, proposedEnd }) =>
+      !shiftId && (isSameTime(proposedStart, startAt) || isSameTime(proposedEnd, endAt)),
+  );
+  const draft = withScansOf(older, { proposedStart: startAt, proposedEnd: endAt, reason });
   return insertRequest(locked, { ...draft, kind: "missing_shift", shiftId: null });
 }
 
@@ -49,11 +53,19 @@ async function propose(
   const proposedStart = isSameTime(startAt, shift.startAt) ? null : startAt;
   const proposedEnd = isSameTime(endAt, shift.endAt) ? null : endAt;
   if (!proposedStart && !proposedEnd) throw new Refusal("nothing_changed");
-  return fileOnShift(locked, shift, {
-    proposedStart,
-    proposedEnd,
-    reason: proposal.reason || null,
-  });
+  const draft = { proposedStart, proposedEnd, reason: proposal.reason || null };
+  return fileOnShift(locked, shift, withScansOf(older, draft));
+}
+
+/** A time that a newer request keeps is still the held scan's, and not the employee's own. */
+function withScansOf(older: CorrectionRequest | undefined, draft: Draft): Draft {
+  const keepsStart = isSameTime(older?.proposedStart, draft.proposedStart);
+  const keepsEnd = isSameTime(older?.proposedEnd, draft.proposedEnd);
+  return {
+    ...draft,
+    startScanId: keepsStart ? older?.startScan?.id : null,
+    endScanId: keepsEnd ? older?.endScan?.id : null,
+  };
 }
 
 /** A request that names the end of an unfinished shift is a claim, and stops that shift. */

@@ -1,9 +1,15 @@
 import { dateToShow, type CorrectionRequest } from "@staff-clock/core/api/requests";
+import type { Tables } from "../db/tables.ts";
 import type { Locked } from "../members/under-lock.ts";
 import { notify } from "../notifications/notify.ts";
 import { findRequest, listPendingRequests } from "./find-requests.ts";
 
-export type Draft = Pick<CorrectionRequest, "proposedStart" | "proposedEnd" | "reason">;
+export type Draft = Partial<
+  Pick<
+    Tables["correctionRequests"],
+    "proposedStart" | "proposedEnd" | "startScanId" | "endScanId" | "reason"
+  >
+>;
 
 export async function insertRequest(
   locked: Locked,

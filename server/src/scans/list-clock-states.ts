@@ -6,7 +6,7 @@ import { totalsOf } from "../reports/totals.ts";
 import type { Services } from "../services.ts";
 import { listRecentShifts, listShiftsIn } from "../shifts/find-shifts.ts";
 import { listTags } from "../tags/tags.ts";
-import { findLastClockedAt } from "./scan-facts.ts";
+import { readEarlierScans } from "./scan-facts.ts";
 
 export async function listClockStates(services: Services, userId: string): Promise<ClockStates> {
   const memberships = await listMemberships(services.db, userId);
@@ -18,9 +18,9 @@ async function findState(services: Services, member: Membership): Promise<ClockS
   const { db, clock } = services;
   const { id: workplaceId, timezone } = member.workplace;
   const now = clock.now();
-  const [tags, lastClockedAt, recentShifts, monthShifts] = await Promise.all([
+  const [tags, { lastClockedAt }, recentShifts, monthShifts] = await Promise.all([
     member.status === "active" ? listTags(services, workplaceId) : [],
-    findLastClockedAt(db, member.id),
+    readEarlierScans(db, member.id, now),
     listRecentShifts(db, { memberId: member.id, workplaceId }),
     listShiftsIn(db, periodOfMonth(monthOf(now, timezone), timezone), { memberId: member.id }),
   ]);
@@ -32,6 +32,8 @@ async function findState(services: Services, member: Membership): Promise<ClockS
     memberId: member.id,
     displayName: member.displayName,
     tagUids: tags.filter((tag) => tag.active).map((tag) => tag.uid),
+    area: member.status === "active" ? member.workplace : null,
+    locationConsent: member.locationConsent,
     lastClockedAt,
     recentShifts,
     today,

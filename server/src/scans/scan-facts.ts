@@ -1,6 +1,8 @@
 import type { Member } from "@staff-clock/core/api/members";
 import type { Scan } from "@staff-clock/core/api/scans";
-import type { ScanFacts } from "@staff-clock/core/scan-table";
+import { DEBOUNCE_MS, type ScanFacts, type TimedScan } from "@staff-clock/core/scan-table";
+import { addMs } from "@staff-clock/core/time";
+import { sql } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { Owner } from "../members/under-lock.ts";
 import { listRecentShifts } from "../shifts/find-shifts.ts";
@@ -17,7 +19,10 @@ export interface ArrivedScan extends Scan {
   serverTime: Date;
   scannedAt: Date;
   late: boolean;
+  clockMoved: boolean;
 }
+
+export type PlacedScan = ArrivedScan & Pick<Scanner, "memberId" | "tagId">;
 
 /** Locks the member, so that their scans and edits are judged one at a time. */
 export function lockScanner(
@@ -36,24 +41,33 @@ export function lockScanner(
     .executeTakeFirst();
 }
 
-export async function readScanFacts(transaction: Db, scanner: Scanner): Promise<ScanFacts> {
+export async function readScanFacts(
+  transaction: Db,
+  scanner: Scanner,
+  at: Date,
+): Promise<ScanFacts> {
   return {
     tagActive: scanner.tagActive,
     memberRemoved: scanner.status !== "active",
-    lastClockedAt: await findLastClockedAt(transaction, scanner.memberId),
-    heldScans: [],
+    ...(await readEarlierScans(transaction, scanner.memberId, at)),
     recentShifts: await listRecentShifts(transaction, scanner),
   };
 }
 
-export async function findLastClockedAt(db: Db, memberId: string): Promise<Date | null> {
-  const scan = await db
-    .selectFrom("scans")
-    .select("scannedAt")
-    .where("memberId", "=", memberId)
-    .where("outcome", "in", ["clocked_in", "clocked_out"])
-    .orderBy("scannedAt", "desc")
-    .limit(1)
-    .executeTakeFirst();
-  return scan?.scannedAt ?? null;
+export async function readEarlierScans(
+  db: Db,
+  memberId: string,
+  near: Date,
+): Promise<Pick<ScanFacts, "lastClockedAt" | "heldScans">> {
+  const { rows } = await sql<TimedScan & { held: boolean }>`
+    (select intent, scanned_at, false as held from scans
+      where member_id = ${memberId} and outcome in ('clocked_in', 'clocked_out')
+      order by scanned_at desc limit 1)
+    union all
+    (select intent, scanned_at, true from scans
+      where member_id = ${memberId} and outcome = 'held'
+      and scanned_at between ${addMs(near, -DEBOUNCE_MS)} and ${addMs(near, DEBOUNCE_MS)})
+  `.execute(db);
+  const lastClockedAt = rows.find(({ held }) => !held)?.scannedAt ?? null;
+  return { lastClockedAt, heldScans: rows.filter(({ held }) => held) };
 }

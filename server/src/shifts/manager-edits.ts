@@ -5,11 +5,11 @@ import { randomUUID } from "node:crypto";
 import { saveEdit } from "../changes/save-change.ts";
 import type { Locked } from "../members/under-lock.ts";
 import { findUnvoidedShift, mayOpen, passGate } from "./gate.ts";
-import { reopened, withEnd, withStart } from "./with-times.ts";
+import { byManager, reopened, withEnd, withStart } from "./with-times.ts";
 
 export async function addShift(locked: Locked, actorId: string, added: NewShift): Promise<Shift> {
   const open = openShiftAt(added.startAt, "manager", { ...locked.owner, id: randomUUID() });
-  const after = withEnd(open, added.endAt, "manager");
+  const after = withEnd(open, byManager(added.endAt));
   await passGate(locked, after);
   if (after.status === "open") await checkMayOpen(locked, after);
   return saveEdit(locked, { actorId, reason: added.reason, before: null, after });
@@ -23,8 +23,8 @@ export async function editShift(
 ): Promise<Shift> {
   const before = await findUnvoidedShift(locked, id);
   const isReopening = before.status === "closed" && edit.endAt === null;
-  const ended = isReopening ? reopened(before) : withEnd(before, edit.endAt, "manager");
-  const after = withStart(ended, edit.startAt, "manager");
+  const ended = isReopening ? reopened(before) : withEnd(before, byManager(edit.endAt));
+  const after = withStart(ended, byManager(edit.startAt));
   if (after === before) throw new Refusal("nothing_changed");
 
   await passGate(locked, after);

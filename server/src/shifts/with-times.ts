@@ -1,21 +1,27 @@
 import type { Shift, TimeSource } from "@staff-clock/core/api/shifts";
 import { isSameTime } from "@staff-clock/core/time";
 
-// A time that does not change keeps its source.
+export interface SourcedTime {
+  at: Date | null | undefined;
+  source: TimeSource;
+  late: boolean;
+}
 
-export function withStart(
-  shift: Shift,
-  startAt: Date | null | undefined,
-  source: TimeSource,
-): Shift {
-  if (!startAt || isSameTime(startAt, shift.startAt)) return shift;
-  return { ...shift, startAt, startSource: source, startSyncedLate: false };
+export function byManager(at: SourcedTime["at"]): SourcedTime {
+  return { at, source: "manager", late: false };
+}
+
+/** A time that does not change keeps its source. */
+export function withStart(shift: Shift, { at, source, late }: SourcedTime): Shift {
+  if (!at || isSameTime(at, shift.startAt)) return shift;
+  return { ...shift, startAt: at, startSource: source, startSyncedLate: late };
 }
 
 /** Giving an end closes the shift. */
-export function withEnd(shift: Shift, endAt: Date | null | undefined, source: TimeSource): Shift {
-  if (!endAt || isSameTime(endAt, shift.endAt)) return shift;
-  return { ...reopened(shift), status: "closed", endAt, endSource: source };
+export function withEnd(shift: Shift, { at, source, late }: SourcedTime): Shift {
+  if (!at || isSameTime(at, shift.endAt)) return shift;
+  const end = { endAt: at, endSource: source, endSyncedLate: late, claimedEndAt: null };
+  return { ...shift, ...end, status: "closed" };
 }
 
 export function reopened(shift: Shift): Shift {

@@ -1,7 +1,7 @@
 create extension if not exists btree_gist;
 
 create type shift_status as enum ('open', 'pending_exit', 'closed', 'voided');
-create type time_source as enum ('tag', 'employee_claim', 'manager');
+create type time_source as enum ('tag', 'held_scan', 'employee_claim', 'manager');
 create type direction as enum ('in', 'out');
 create domain whole_minute as timestamptz check (extract(epoch from value) % 60 = 0);
 
@@ -18,6 +18,7 @@ create table shifts (
   end_synced_late boolean not null default false,
   status shift_status not null,
   left_area_at timestamptz,
+  reminded_at timestamptz,
   created_at timestamptz not null,
   foreign key (workplace_id, member_id) references members (workplace_id, id),
   constraint ends_after_start check (end_at > start_at),
@@ -55,18 +56,23 @@ create table clock_events (
 );
 create index on clock_events (shift_id);
 
-create type scan_outcome as enum ('clocked_in', 'clocked_out', 'ignored', 'refused');
+create type scan_outcome as enum ('clocked_in', 'clocked_out', 'ignored', 'held', 'refused');
 
--- The verdict on every scan, so that the same id again gets the same one.
+-- The verdict on every scan, so that the same id again gets the same one. It has no foreign keys:
+-- a verdict outlives a deleted account, and each key would slow every scan.
 create table scans (
   id uuid primary key,
   user_id uuid not null,
   member_id uuid,
-  intent direction not null,
-  scanned_at timestamptz not null,
-  outcome scan_outcome not null,
-  refusal_code text check ((outcome = 'refused') = (refusal_code is not null)),
+  tag_id uuid,
   shift_id uuid,
-  created_at timestamptz not null
+  intent direction not null,
+  device_time timestamptz not null,
+  server_time timestamptz not null,
+  scanned_at timestamptz not null,
+  late boolean not null,
+  outcome scan_outcome not null,
+  held_reason text check ((outcome = 'held') = (held_reason is not null)),
+  refusal_code text check ((outcome = 'refused') = (refusal_code is not null))
 );
 create index on scans (member_id, scanned_at);

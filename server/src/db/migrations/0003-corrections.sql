@@ -11,6 +11,9 @@ create table correction_requests (
   shift_id uuid references shifts on delete cascade,
   proposed_start whole_minute,
   proposed_end whole_minute,
+  -- Deferred, because a scan's verdict is the last thing that its transaction stores.
+  start_scan_id uuid references scans deferrable initially deferred,
+  end_scan_id uuid references scans deferrable initially deferred,
   reason text check (char_length(reason) <= 500),
   created_at timestamptz not null,
   state request_state not null default 'pending',
@@ -27,6 +30,8 @@ create unique index one_pending_request on correction_requests (workplace_id, sh
   where state = 'pending';
 create index on correction_requests (shift_id);
 create index on correction_requests (by_member, position);
+create index on correction_requests (start_scan_id) where start_scan_id is not null;
+create index on correction_requests (end_scan_id) where end_scan_id is not null;
 
 -- A request as the API gives it.
 create view request_details as
@@ -36,7 +41,9 @@ select
   members.display_name,
   decider.display_name as decided_by_name,
   shifts.start_at as shift_start,
-  shifts.end_at as shift_end
+  shifts.end_at as shift_end,
+  (select to_jsonb(scans) from scans where id = request.start_scan_id) as start_scan,
+  (select to_jsonb(scans) from scans where id = request.end_scan_id) as end_scan
 from correction_requests as request
 join members on members.id = request.by_member
 left join members as decider on decider.id = request.decided_by
