@@ -1,3 +1,4 @@
+import { onAreaExit } from "@staff-clock/mobile/background.ts";
 import type { Services } from "@staff-clock/mobile/services.ts";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
@@ -19,7 +20,7 @@ const TAGS = {
 };
 
 export function Controls({ services }: { services: Services }): ReactNode {
-  const { finishRead } = useStore(surroundings);
+  const { finishRead, isOffline, isNfcOff, watchedShiftId } = useStore(surroundings);
 
   async function signIn(email: string): Promise<void> {
     await services.session.start(await services.api.call(devApi.signIn, { body: { email } }));
@@ -46,6 +47,31 @@ export function Controls({ services }: { services: Services }): ReactNode {
           </button>
         ))}
         <button onClick={() => finishRead?.({ result: "cancelled" })}>No tag</button>
+      </fieldset>
+      <fieldset>
+        <legend>This phone</legend>
+        <label>
+          <input
+            type="checkbox"
+            checked={isOffline}
+            onChange={() => surroundings.setState({ isOffline: !isOffline })}
+          />
+          Offline
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={isNfcOff}
+            onChange={() => surroundings.setState({ isNfcOff: !isNfcOff })}
+          />
+          NFC off
+        </label>
+        <button
+          disabled={!watchedShiftId}
+          onClick={() => void onAreaExit(services, watchedShiftId ?? "")}
+        >
+          {watchedShiftId ? "Leave the area" : "No area is being watched"}
+        </button>
       </fieldset>
       <InboxView serverUrl={services.device.network.serverUrl} />
     </aside>

@@ -1,6 +1,7 @@
 import { SECOND_MS } from "@staff-clock/core/time";
 import { QueryClient, useQuery } from "@tanstack/react-query";
 import { useEffect, type ReactNode } from "react";
+import { useStore } from "zustand";
 import { devApi } from "../dev-api.ts";
 import { pushToken } from "./browser-notifications.ts";
 import { surroundings } from "./surroundings.ts";
@@ -23,6 +24,7 @@ export function InboxView({ serverUrl }: { serverUrl: string }): ReactNode {
     },
     queryClient,
   );
+  const { reminders } = useStore(surroundings);
   const pushes = data?.pushes.filter(({ to }) => to === pushToken) ?? [];
   useEffect(() => surroundings.setState({ pushCount: pushes.length }), [pushes.length]);
 
@@ -36,7 +38,7 @@ export function InboxView({ serverUrl }: { serverUrl: string }): ReactNode {
       </fieldset>
       <fieldset>
         <legend>Notifications on this phone</legend>
-        {pushes.slice(-LATEST_SHOWN).map((push, index) => (
+        {[...pushes.slice(-LATEST_SHOWN), ...reminders].map((push, index) => (
           <button
             key={index}
             dir="auto"

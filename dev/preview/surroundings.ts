@@ -1,12 +1,16 @@
 import type { NotificationData } from "@staff-clock/core/api/notifications";
 import type { Cancel } from "@staff-clock/core/clock";
-import type { TagRead } from "@staff-clock/mobile/device/device.ts";
+import type { Reminder, TagRead } from "@staff-clock/mobile/device/device.ts";
 import { createStore } from "zustand/vanilla";
 
 interface Surroundings {
   /** Set while the app is waiting for a tag. */
   finishRead: ((read: TagRead) => void) | null;
   pushCount: number;
+  reminders: Reminder[];
+  isOffline: boolean;
+  isNfcOff: boolean;
+  watchedShiftId: string | null;
   tapped: NotificationData | null;
 }
 
@@ -14,6 +18,10 @@ interface Surroundings {
 export const surroundings = createStore<Surroundings>(() => ({
   finishRead: null,
   pushCount: 0,
+  reminders: [],
+  isOffline: false,
+  isNfcOff: false,
+  watchedShiftId: null,
   tapped: null,
 }));
 

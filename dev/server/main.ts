@@ -1,6 +1,7 @@
 import cors from "@fastify/cors";
 import { systemClock } from "@staff-clock/core/clock";
 import { buildServer } from "@staff-clock/server/build-server";
+import { startChores } from "@staff-clock/server/chores";
 import { migrate } from "@staff-clock/server/db/migrate";
 import { openServices } from "@staff-clock/server/services";
 import { blame, exitWithOneLine } from "@staff-clock/server/start-failure";
@@ -31,6 +32,7 @@ async function start(): Promise<void> {
   addDevRoutes(server, services, inbox);
 
   await seedDemoCafe(services);
+  await startChores(services);
   await server.listen({ host: settings.HOST, port: settings.PORT });
   console.log(`Ready. Open http://localhost:${settings.PREVIEW_PORT}; each tab is a phone.`);
 }

@@ -4,6 +4,7 @@ import type { i18n as I18n } from "i18next";
 import * as z from "zod";
 import { createApi, type Api } from "./api/api.ts";
 import { createQueryClient, keepOnDisk } from "./api/record-cache.ts";
+import { createAreaWatch, type AreaWatch } from "./area-watch/area-watch.ts";
 import type { Device } from "./device/device.ts";
 import { createI18n } from "./i18n/i18n.ts";
 import { createLastKnown, type LastKnown } from "./outbox/last-known.ts";
@@ -23,6 +24,7 @@ export interface Services {
   chosenWorkplace: StoredValue<string>;
   lastKnown: LastKnown;
   outbox: Outbox;
+  areaWatch: AreaWatch;
   signOut: () => Promise<void>;
   /** Reads what is on disk, once. After a failure it can be called again. */
   load: () => Promise<void>;
@@ -42,6 +44,7 @@ export function createServices(device: Device): Services {
   const signOuts = createSignOuts(device.secrets, session, api);
   const lastKnown = createLastKnown(device, api);
   const outbox = createOutbox(device, { api, session, lastKnown, onEmptied: () => void refresh() });
+  const areaWatch = createAreaWatch(device, { outbox, lastKnown, i18n });
   let loading: Promise<void> | undefined;
 
   function load(): Promise<void> {
@@ -53,6 +56,11 @@ export function createServices(device: Device): Services {
     const stored = [chosenLanguage, chosenWorkplace, session, signOuts, lastKnown, outbox];
     await Promise.all(stored.map((each) => each.load()));
     await keepOnDisk(queryClient, device.storage);
+    // Every scan, claim, consent and sign-out changes one of these. Not sooner, since facts that
+    // are only half read would stop a watch that is still wanted.
+    for (const { store } of [session, lastKnown, outbox]) {
+      store.subscribe(() => void areaWatch.matchFacts());
+    }
   }
 
   async function refresh(): Promise<void> {
@@ -61,6 +69,7 @@ export function createServices(device: Device): Services {
   }
 
   async function sync(): Promise<void> {
+    void areaWatch.matchFacts();
     void signOuts.sendWaiting();
     await outbox.flush();
     await refresh();
@@ -73,5 +82,5 @@ export function createServices(device: Device): Services {
   }
 
   const parts = { device, api, session, queryClient, i18n, chosenLanguage, chosenWorkplace };
-  return { ...parts, lastKnown, outbox, signOut: signOuts.signOut, load, refresh, sync };
+  return { ...parts, lastKnown, outbox, areaWatch, signOut: signOuts.signOut, load, refresh, sync };
 }

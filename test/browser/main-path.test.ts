@@ -89,6 +89,7 @@ async function scanInTwoHoursAgo(tab) {
     route.continue({ postData: { ...route.request().postDataJSON(), deviceTime } });
   await tab.page.route("**/scans", age, { times: 1 });
   await scan(tab);
+  await tab.press("Allow");
   await tab.read("On shift since");
 }
 

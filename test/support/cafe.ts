@@ -112,6 +112,9 @@ function asMember(cafe, user, memberId) {
       user.post(`/members/${member.memberId}/shifts`, { startAt, endAt, reason }),
     void: (shift) => user.post(`/shifts/${shift.id}/void`, { reason }),
 
+    setConsent: (consent) => ok(user.put(`/members/${memberId}/location-consent`, { consent })),
+    leaveArea: (shift, deviceTime = cafe.clock.now()) =>
+      ok(user.post(`/shifts/${shift.id}/area-exit`, { deviceTime, sentAt: cafe.clock.now() })),
     inbox: () => ok(user.get(`/members/${memberId}/inbox`)),
     month: (month = "2026-10") => ok(user.get(`/members/${memberId}/months/${month}`)),
   };

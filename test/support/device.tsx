@@ -18,6 +18,7 @@ export function aDevice(server, { languageCode = "en", clockOffMs = 0, startedBy
   const pushes = aSignal();
   const world = {
     online: true,
+    clockOffMs,
     /** Stands between the phone and the server, to lose or answer requests. */
     intercept: (_request, send) => send(),
     requests: [],
@@ -32,6 +33,11 @@ export function aDevice(server, { languageCode = "en", clockOffMs = 0, startedBy
     pushToken: randomUUID(),
     tapNotification: taps.emit,
     receivePush: pushes.emit,
+    locationAccess: "ready",
+    notificationsAllowed: true,
+    isOutside: true,
+    watchedArea: null,
+    reminders: [],
     setForeground: foreground.emit,
     setOnline(online) {
       world.online = online;
@@ -40,7 +46,10 @@ export function aDevice(server, { languageCode = "en", clockOffMs = 0, startedBy
   };
 
   const device = {
-    clock: { ...server.clock, now: () => new Date(server.clock.now().getTime() + clockOffMs) },
+    clock: {
+      ...server.clock,
+      now: () => new Date(server.clock.now().getTime() + world.clockOffMs),
+    },
     randomId: randomUUID,
     languageCode,
     network: { ...aNetwork(server, world), onChange: connection.listen },
@@ -50,8 +59,19 @@ export function aDevice(server, { languageCode = "en", clockOffMs = 0, startedBy
     outboxStore: anOutboxStore(),
     nfc: anNfcReader(world),
     location: { findCurrentPoint: async () => world.currentPoint },
+    geofence: {
+      checkAccess: async () => world.locationAccess,
+      requestAccess: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+      watchedShiftId: async () => world.watchedArea?.shiftId ?? null,
+      watch: jest.fn(async (area) => void (world.watchedArea = area)),
+      stop: async () => void (world.watchedArea = null),
+      isOutside: async () => world.isOutside,
+    },
     notifications: {
       setUp: async (channels) => void (world.channels = channels),
+      isAllowed: async () => world.notificationsAllowed,
+      remind: async (reminder) => void world.reminders.push(reminder),
       getPushToken: async () => world.pushToken,
       onReceive: pushes.listen,
       onTap(listener) {

@@ -5,8 +5,9 @@ import { renderRouter } from "expo-router/testing-library";
 import { aDevice } from "./device.tsx";
 import { press } from "./screen.ts";
 
-/** The real app, open on a phone. With a user, it is already signed in. */
-export async function aPhone(server, user, options) {
+/** The real app, open on a phone. With a user, it is signed in and past the consent screen. */
+export async function aPhone(server, user, { consent = "declined", ...options } = {}) {
+  if (consent !== "unasked") await user?.setConsent?.(consent);
   const { device, world } = aDevice(server, options);
   if (user) await createServices(device).session.start({ token: user.token, userId: user.userId });
 

@@ -59,7 +59,7 @@ function find(wanted, query, patienceMs) {
     if (found) return found;
     const texts = screen.container
       .queryAll(({ type }) => type === "Text")
-      .map(({ children }) => children);
+      .flatMap(({ children }) => children.filter((child) => typeof child === "string"));
     throw new Error(`No ${wanted} among: ${texts.join(" | ")}`);
   }, patienceMs);
 }

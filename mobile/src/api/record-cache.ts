@@ -1,5 +1,6 @@
+import { DAY_MS } from "@staff-clock/core/time";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -9,6 +10,8 @@ import type { KeyValueStore } from "../device/device.ts";
 
 /** Change it when a kept reply changes shape, and phones drop their copies. */
 const CACHE_FORMAT = "1";
+// Counted back from the newest reply, so old months go, and a long time offline drops nothing.
+const DROP_UNREAD_AFTER_MS = 60 * DAY_MS;
 
 /** The `meta` of a query whose last reply is kept on disk, to be shown with no network. */
 export const KEPT_OFFLINE = { keptOffline: true };
@@ -31,11 +34,15 @@ export async function keepOnDisk(queryClient: QueryClient, storage: KeyValueStor
   const cache = { queryClient, persister, buster: CACHE_FORMAT };
   // A copy that cannot be read is discarded, and fetched again.
   await Promise.allSettled([persistQueryClientRestore({ ...cache, maxAge: Infinity })]);
-  persistQueryClientSubscribe({
-    ...cache,
-    dehydrateOptions: {
-      // The default would drop a reply as soon as one refresh of it failed.
-      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keptOffline && state.data),
-    },
-  });
+  persistQueryClientSubscribe({ ...cache, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+
+  // The default would drop a reply as soon as one refresh of it failed.
+  function isKept({ meta, state }: Query): boolean {
+    if (!meta?.keptOffline || !state.data) return false;
+    const readTimes = queryClient
+      .getQueryCache()
+      .getAll()
+      .map((query) => query.state.dataUpdatedAt);
+    return Math.max(...readTimes) - state.dataUpdatedAt < DROP_UNREAD_AFTER_MS;
+  }
 }

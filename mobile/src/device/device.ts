@@ -1,4 +1,4 @@
-import type { Channel } from "@staff-clock/core/api/notifications";
+import type { Channel, NotificationData } from "@staff-clock/core/api/notifications";
 import type { Point } from "@staff-clock/core/api/workplaces";
 import type { Cancel, Clock } from "@staff-clock/core/clock";
 import type { ComponentType } from "react";
@@ -17,6 +17,7 @@ export interface Device {
   outboxStore: OutboxStore;
   nfc: Nfc;
   location: Location;
+  geofence: Geofence;
   notifications: Notifications;
   haptics: Haptics;
   sharing: Sharing;
@@ -67,9 +68,45 @@ export interface Location {
   findCurrentPoint: () => Promise<Point | "denied" | "approximate" | "unavailable">;
 }
 
+/** The circle around a workplace, watched for one shift. */
+export interface Area extends Point {
+  shiftId: string;
+  radiusM: number;
+}
+
+/** "denied" covers a permission that holds only while the app is in use. */
+export type LocationAccess = "ready" | "denied" | "approximate" | "location_off";
+
+/** The phone's own position never comes out of this. */
+export interface Geofence {
+  /** Never prompts. */
+  checkAccess: () => Promise<LocationAccess>;
+  /** The system's prompts: while in use, then in the background. */
+  requestAccess: () => Promise<void>;
+  /** Opens the place in the phone's settings where this can be mended. */
+  openSettings: (problem: Exclude<LocationAccess, "ready">) => Promise<void>;
+  /** As the system has it, so it outlasts a restart. */
+  watchedShiftId: () => Promise<string | null>;
+  /** Replaces whatever is watched. */
+  watch: (area: Area) => Promise<void>;
+  stop: () => Promise<void>;
+  /** Takes one fresh fix, within a few seconds. False unless it is surely outside. Never rejects. */
+  isOutside: (area: Area) => Promise<boolean>;
+}
+
+export interface Reminder {
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
 export interface Notifications {
   /** Names Android's channels, then asks for permission if it has never been asked. */
   setUp: (channelNames: Record<Channel, string>) => Promise<void>;
+  isAllowed: () => Promise<boolean>;
+  openSettings: () => Promise<void>;
+  /** Shows it at once, on the reminders channel. Needs no network. */
+  remind: (reminder: Reminder) => Promise<void>;
   /** Rejects with no network, or in a build that has no project id. */
   getPushToken: () => Promise<string>;
   /** A push arrived while the app was open. */

@@ -26,7 +26,6 @@ const refusals = {
   tag_unknown: "This tag isn't registered to your workplace.",
   tag_switched_off: "This tag is switched off. Use another one, or ask your manager.",
   member_removed: "You're no longer on this workplace's staff.",
-  scan_does_not_fit: "This scan doesn't fit your recorded shifts. Tell your manager.",
   end_not_after_start: "The end must be after the start.",
   time_in_future: "This time hasn't come yet.",
   shift_too_long: "A shift lasts at most 24 hours.",
@@ -177,6 +176,7 @@ export const en = {
     notStored: "The scan couldn't be saved. Free some space on the phone and scan again.",
     hoursToday: "Hours today",
     hoursThisMonth: "Hours this month",
+    held: "Sent to your manager to decide",
   },
   shifts: {
     mine: "My shifts",
@@ -198,6 +198,7 @@ export const en = {
       tag: "Tag scan",
       employee_claim: "Employee's request",
       manager: "Entered by a manager",
+      held_scan: "Tag scan, approved by a manager",
     },
   },
   log: {
@@ -270,6 +271,7 @@ export const en = {
       end_by_hand: "End entered by hand",
       disputed: "Disputed by the employee",
       self_approved: "Changed or approved by the manager whose shift it is",
+      held_scan: "From a held scan that a manager approved",
     },
   },
   settings: {
@@ -348,6 +350,7 @@ export const en = {
       exit_claim: "Exit time",
       correction: "Correction",
       missing_shift: "Missing shift",
+      held_scan: "Held scan",
     },
     state: {
       pending: "Waiting for approval",
@@ -388,5 +391,40 @@ export const en = {
   channels: {
     changes: "Requests and changes",
     reminders: "Shifts left open",
+  },
+  held: {
+    tag_switched_off: "The tag was switched off by the time the scan arrived.",
+    member_removed: "The scan arrived after removal from the staff.",
+    too_old: "The scan arrived more than 24 hours late.",
+    clock_moved: "The phone's clock was changed, so the time may be wrong.",
+    not_on_shift: "It was a scan out, with no shift open.",
+    already_on_shift: "It was a scan in, with a shift already open.",
+    times_conflict: "The scan doesn't fit the shifts on record.",
+  },
+  location: {
+    title: "Reminder on leaving",
+    why: "If you go {{metres}} m from work without clocking out, you get a reminder and your managers get an alert.",
+    when: "For this the app uses your location in the background, even when it's closed, and only while your shift is open.",
+    stored:
+      "Only the time you left is stored, for 7 years. You and your managers see it. No place or route leaves your phone.",
+    choice: "Clocking works the same if you decline. You can change this in Settings.",
+    allow: "Allow",
+    decline: "Decline",
+    settingHint: "Uses location during a shift",
+    noReminder: "No reminder will come on leaving",
+    obstacle: {
+      declined: "You haven't allowed the use of location.",
+      denied: "Location must be allowed all the time.",
+      approximate: "Precise location is off for this app.",
+      location_off: "The phone's location is off.",
+      notifications_off: "Notifications are off for this app.",
+    },
+    fix: "Turn it on",
+    reminderTitle: "You're still clocked in",
+    reminderBody: "It looks like you left work. Tap to say when your shift ended.",
+    leftArea: "Left area {{time}}",
+    youLeft: "You left the area. Forgot to clock out?",
+    noticedAt:
+      "Your phone noticed at {{time}} that you had left the area. You may have left earlier.",
   },
 };

@@ -29,7 +29,6 @@ export const he: HebrewTexts = {
     tag_unknown: "התג הזה לא רשום במקום העבודה שלך.",
     tag_switched_off: "התג הזה כבוי. אפשר לסרוק תג אחר או לפנות להנהלה.",
     member_removed: "הוסרת מהצוות של מקום העבודה הזה.",
-    scan_does_not_fit: "הסריקה לא מתאימה למשמרות הרשומות שלך. יש לעדכן את ההנהלה.",
     end_not_after_start: "היציאה צריכה להיות אחרי הכניסה.",
     time_in_future: "השעה הזו עוד לא הגיעה.",
     shift_too_long: "משמרת נמשכת עד 24 שעות.",
@@ -176,6 +175,7 @@ export const he: HebrewTexts = {
     notStored: "הסריקה לא נשמרה. יש לפנות מקום בטלפון ולסרוק שוב.",
     hoursToday: "שעות היום",
     hoursThisMonth: "שעות החודש",
+    held: "הסריקה הועברה להחלטת ההנהלה",
   },
   shifts: {
     mine: "המשמרות שלי",
@@ -193,7 +193,12 @@ export const he: HebrewTexts = {
       closed: "הסתיימה",
       voided: "בוטלה",
     },
-    source: { tag: "סריקת תג", employee_claim: "בקשה שאושרה", manager: "הזנה של ההנהלה" },
+    source: {
+      tag: "סריקת תג",
+      employee_claim: "בקשה שאושרה",
+      manager: "הזנה של ההנהלה",
+      held_scan: "סריקת תג שאושרה",
+    },
   },
   log: {
     scanned: { in: "סריקת כניסה: {{tag, isolated}}", out: "סריקת יציאה: {{tag, isolated}}" },
@@ -267,6 +272,7 @@ export const he: HebrewTexts = {
       end_by_hand: "היציאה הוזנה ידנית",
       disputed: "הוגש ערעור",
       self_approved: "שינוי או אישור עצמי של ההנהלה",
+      held_scan: "לפי סריקה שנבדקה ואושרה",
     },
   },
   settings: {
@@ -345,6 +351,7 @@ export const he: HebrewTexts = {
       exit_claim: "שעת יציאה",
       correction: "תיקון",
       missing_shift: "משמרת חסרה",
+      held_scan: "סריקה לבדיקה",
     },
     state: {
       pending: "ממתינה לאישור",
@@ -387,5 +394,39 @@ export const he: HebrewTexts = {
   channels: {
     changes: "בקשות ושינויים",
     reminders: "משמרות שנשארו פתוחות",
+  },
+  held: {
+    tag_switched_off: "כשהסריקה הגיעה, התג כבר היה כבוי.",
+    member_removed: "הסריקה הגיעה אחרי ההסרה מהצוות.",
+    too_old: "הסריקה הגיעה באיחור של יותר מ־24 שעות.",
+    clock_moved: "השעון בטלפון שונה, וייתכן שהשעה שגויה.",
+    not_on_shift: "זו סריקת יציאה, ולא הייתה משמרת פתוחה.",
+    already_on_shift: "זו סריקת כניסה, וכבר הייתה משמרת פתוחה.",
+    times_conflict: "הסריקה לא מסתדרת עם המשמרות הרשומות.",
+  },
+  location: {
+    title: "תזכורת ביציאה",
+    why: "אם התרחקת {{metres}} מטר מהעבודה בלי לרשום יציאה, תישלח תזכורת אליך והתראה להנהלה.",
+    when: "לשם כך האפליקציה משתמשת במיקום ברקע, גם כשהיא סגורה, ורק בזמן משמרת פתוחה.",
+    stored:
+      "נשמרת רק השעה שבה התרחקת, למשך 7 שנים, והיא גלויה לך ולהנהלה. שום מיקום או מסלול לא יוצא מהטלפון.",
+    choice: "אפשר לסרב, והשעון יעבוד כרגיל. את הבחירה משנים בהגדרות.",
+    allow: "אישור",
+    decline: "לא, תודה",
+    settingHint: "שימוש במיקום בזמן משמרת",
+    noReminder: "לא תגיע תזכורת ביציאה",
+    obstacle: {
+      declined: "לא אישרת שימוש במיקום.",
+      denied: "צריך לאפשר גישה למיקום ״תמיד״.",
+      approximate: "המיקום המדויק כבוי עבור האפליקציה.",
+      location_off: "המיקום בטלפון כבוי.",
+      notifications_off: "ההתראות של האפליקציה כבויות.",
+    },
+    fix: "הפעלה",
+    reminderTitle: "המשמרת שלך עדיין פתוחה",
+    reminderBody: "נראה שיצאת מהעבודה. אפשר לעדכן כאן מתי סיימת.",
+    leftArea: "מחוץ לאזור מ־{{time}}",
+    youLeft: "התרחקת מהאזור. שכחת לרשום יציאה?",
+    noticedAt: "הטלפון זיהה ב־{{time}} שהתרחקת מהאזור. ייתכן שיצאת קודם.",
   },
 };

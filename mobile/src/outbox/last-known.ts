@@ -1,30 +1,22 @@
-import {
-  clockStateSchema,
-  scansApi,
-  type ClockState,
-  type ScanReply,
-} from "@staff-clock/core/api/scans";
+import { clockStateSchema, scansApi, type ClockState } from "@staff-clock/core/api/scans";
 import { addMs, msBetween } from "@staff-clock/core/time";
 import * as z from "zod";
-import type { Api } from "../api/api.ts";
+import { REQUEST_TIMEOUT_MS, type Api } from "../api/api.ts";
 import type { Device } from "../device/device.ts";
 import { createStoredValue, type StoredValue } from "../session/stored-value.ts";
-import { afterClocking } from "./predict.ts";
+import type { ServerTime } from "./predict.ts";
 
 const knowledgeSchema = z.object({
   /** How far the server's clock was ahead of the phone's. */
   serverAheadMs: z.number(),
   workplaces: z.array(clockStateSchema),
 });
-export type Knowledge = z.infer<typeof knowledgeSchema>;
+type Knowledge = z.infer<typeof knowledgeSchema>;
 
 /** What the server last said about the user's clock in each workplace. */
-export interface LastKnown extends Omit<StoredValue<Knowledge>, "save"> {
-  /** The phone's best guess at the server's time. */
-  now: () => Date;
-  serverTimeAt: (phoneTime: Date) => Date;
+export interface LastKnown extends Omit<StoredValue<Knowledge>, "save">, ServerTime {
   refresh: () => Promise<void>;
-  learn: (reply: ScanReply) => Promise<void>;
+  learn: (update: (state: ClockState) => ClockState) => Promise<void>;
   forget: () => Promise<void>;
 }
 
@@ -42,28 +34,27 @@ export function createLastKnown({ storage, clock }: Device, api: Api): LastKnown
 
   async function refresh(): Promise<void> {
     const asked = ++latestAsked;
+    const askedAt = clock.now();
     const { serverTime, workplaces } = await api.call(scansApi.getClockStates);
+    // A reply that waited while the app was suspended would set the server's clock back.
+    if (Math.abs(msBetween(askedAt, clock.now())) > REQUEST_TIMEOUT_MS) return refresh();
     await save({ serverAheadMs: msBetween(clock.now(), serverTime), workplaces }, asked);
   }
 
-  async function learn({ outcome, workplaceId, scannedAt, shift }: ScanReply): Promise<void> {
+  async function learn(update: (state: ClockState) => ClockState): Promise<void> {
     const known = stored.get();
-    if (!known || !shift || outcome === "ignored") return;
-    const update = (state: ClockState): ClockState =>
-      state.workplaceId === workplaceId ? afterClocking(state, shift, scannedAt) : state;
-    await save({ ...known, workplaces: known.workplaces.map(update) });
+    if (known) await save({ ...known, workplaces: known.workplaces.map(update) });
   }
 
-  function serverTimeAt(phoneTime: Date): Date {
-    return addMs(phoneTime, stored.get()?.serverAheadMs ?? 0);
-  }
+  const timeOf: ServerTime["timeOf"] = ({ deviceTime, serverAheadMs }) =>
+    addMs(deviceTime, serverAheadMs ?? stored.get()?.serverAheadMs ?? 0);
 
   return {
     store: stored.store,
     get: stored.get,
     load: stored.load,
-    now: () => serverTimeAt(clock.now()),
-    serverTimeAt,
+    now: () => timeOf({ deviceTime: clock.now() }),
+    timeOf,
     refresh,
     learn,
     forget: () => save(null),

@@ -1,18 +1,28 @@
 import type { ClockState } from "@staff-clock/core/api/scans";
 import { atMost } from "@staff-clock/core/clock";
+import { Refusal } from "@staff-clock/core/refusals";
 import { SECOND_MS } from "@staff-clock/core/time";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Api } from "../api/api.ts";
 import type { Device } from "../device/device.ts";
 import type { Session } from "../session/session.ts";
-import type { Entry, StoredScan } from "./entries.ts";
+import {
+  isNotice,
+  type Entry,
+  type LocationNews,
+  type StoredScan,
+  type Waiting,
+} from "./entries.ts";
 import type { LastKnown } from "./last-known.ts";
 import { predictState } from "./predict.ts";
 import { createQueue } from "./queue.ts";
-import { createSender, type Verdict } from "./sender.ts";
+import { sendLocationNews, sendScan, type Verdict } from "./send-entry.ts";
+import { createSender } from "./sender.ts";
 
 /** How long an employee waits at the door for the server, before "Saved, will sync". */
 export const PATIENCE_MS = SECOND_MS;
+
+type Stamp = Pick<Entry, "id" | "userId" | "deviceTime">;
 
 interface AnsweredScan {
   scanId: string;
@@ -28,6 +38,10 @@ export interface Outbox {
   entries: () => Entry[];
   /** The last known state in each workplace, plus the waiting scans. */
   predictStates: () => ClockState[];
+  /** What every new entry has: an id, the signed-in user and the time. */
+  stamp: () => Stamp;
+  /** Stores it, and sends it without waiting. */
+  add: (news: LocationNews) => Promise<void>;
   /** Stores the scan, then sends it. Resolves to null if the verdict does not come at once. */
   submit: (scan: StoredScan) => Promise<Verdict | null>;
   flush: () => Promise<void>;
@@ -43,27 +57,35 @@ interface OutboxParts {
 }
 
 export function createOutbox(
-  { clock, outboxStore }: Device,
+  { clock, outboxStore, randomId }: Device,
   { api, session, lastKnown, onEmptied }: OutboxParts,
 ): Outbox {
   const queue = createQueue(outboxStore);
   const lastVerdict = createStore<AnsweredScan | null>(() => null);
-  const nextWaiting = (): StoredScan | undefined => waitingScans()[0];
-  const flush = createSender({ api, clock, queue, lastKnown, nextWaiting, onVerdict });
+  const flush = createSender(clock, () => waiting()[0], send);
 
   function entries(): Entry[] {
     return queue.store.getState().filter(({ userId }) => userId === session.current()?.userId);
   }
 
-  function waitingScans(): StoredScan[] {
-    return entries().filter((entry) => entry.kind === "scan");
+  function waiting(): Waiting[] {
+    return entries().filter((entry) => !isNotice(entry));
   }
 
   function predictStates(): ClockState[] {
-    const known = lastKnown.get();
-    if (!known) return [];
-    const timing = { now: lastKnown.now(), serverAheadMs: known.serverAheadMs };
-    return known.workplaces.map((state) => predictState(state, waitingScans(), timing));
+    const known = session.current() && lastKnown.get();
+    return known?.workplaces.map((state) => predictState(state, waiting(), lastKnown)) ?? [];
+  }
+
+  function stamp(): Stamp {
+    const signIn = session.current();
+    if (!signIn) throw new Refusal("signed_out");
+    return { id: randomId(), userId: signIn.userId, deviceTime: clock.now() };
+  }
+
+  async function add(news: LocationNews): Promise<void> {
+    await queue.put(news);
+    void flush();
   }
 
   async function submit(scan: StoredScan): Promise<Verdict | null> {
@@ -73,11 +95,13 @@ export function createOutbox(
     return last?.scanId === scan.id ? last.verdict : null;
   }
 
-  function onVerdict(scanId: string, verdict: Verdict): void {
-    lastVerdict.setState({ scanId, verdict });
-    if (!nextWaiting()) onEmptied();
+  async function send(entry: Waiting): Promise<void> {
+    const parts = { api, clock, queue, lastKnown };
+    if (entry.kind !== "scan") await sendLocationNews(parts, entry);
+    else lastVerdict.setState({ scanId: entry.id, verdict: await sendScan(parts, entry) });
+    if (waiting().length === 0) onEmptied();
   }
 
   const { store, load, remove: dismiss } = queue;
-  return { store, lastVerdict, load, entries, predictStates, submit, flush, dismiss };
+  return { store, lastVerdict, load, entries, predictStates, stamp, add, submit, flush, dismiss };
 }

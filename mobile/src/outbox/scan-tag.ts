@@ -1,9 +1,8 @@
 import type { ClockState, Intent } from "@staff-clock/core/api/scans";
-import { Refusal } from "@staff-clock/core/refusals";
 import { isDoubtful, openShiftAmong } from "@staff-clock/core/scan-table";
 import type { Services } from "../services.ts";
 import { predictDecision } from "./predict.ts";
-import type { Verdict } from "./sender.ts";
+import type { Verdict } from "./send-entry.ts";
 
 export type ScanResult =
   | Verdict
@@ -19,13 +18,10 @@ interface Shown {
 
 /** Rejects only if the scan could not be stored. */
 export async function scanTag(
-  { device, session, lastKnown, outbox }: Services,
+  { lastKnown, outbox }: Services,
   tagUid: string,
   shown: Shown,
 ): Promise<ScanResult> {
-  const userId = session.current()?.userId;
-  if (!userId) throw new Refusal("signed_out");
-
   const now = lastKnown.now();
   const state = outbox.predictStates().find(({ tagUids }) => tagUids.includes(tagUid));
   const intent = state ? intentAt(state, shown, now) : shown.intent;
@@ -33,7 +29,7 @@ export async function scanTag(
     return { outcome: "double_tap", workplaceId: state.workplaceId };
   }
 
-  const scan = { id: device.randomId(), userId, tagUid, intent, deviceTime: device.clock.now() };
+  const scan = { ...outbox.stamp(), tagUid, intent, serverAheadMs: lastKnown.get()?.serverAheadMs };
   const verdict = await outbox.submit({ kind: "scan", ...scan });
   return verdict ?? { outcome: "saved", scanId: scan.id, workplaceId: state?.workplaceId };
 }

@@ -12,7 +12,9 @@ import { Pill } from "../../ui/pill.tsx";
 import { Text } from "../../ui/text.tsx";
 import { Touchable } from "../../ui/touchable.tsx";
 import { ChangeSummary } from "../corrections/change-summary.tsx";
+import { kindLabel } from "../corrections/request-kind.ts";
 import { RequestSummary } from "../corrections/request-summary.tsx";
+import { LeftAreaPill } from "../shifts/left-area-pill.tsx";
 import { useFormat } from "../workplace/membership.ts";
 import { DecisionButtons } from "./decision-buttons.tsx";
 
@@ -26,7 +28,7 @@ export function RequestCard({
   const { t } = useTranslation();
   return (
     <Card gap="s">
-      <Heading about={request} at={dateToShow(request)} kind={t(`requests.kind.${request.kind}`)} />
+      <Heading about={request} at={dateToShow(request)} kind={kindLabel(t, request)} />
       <Column gap="xs">
         <RequestSummary request={request} />
       </Column>
@@ -84,9 +86,14 @@ export function UnfinishedShiftCard({ shift }: { shift: Shift }): ReactNode {
       <Heading
         about={{ ...shift, shiftId: shift.id }}
         at={shift.startAt}
-        kind={t("shifts.status.pending_exit")}
+        kind={
+          shift.status === "open" ? t("report.warning.open_shift") : t("shifts.status.pending_exit")
+        }
       />
-      <Text variant="strong">{format.range(shift.startAt, null)}</Text>
+      <Row wrap>
+        <Text variant="strong">{format.range(shift.startAt, null)}</Text>
+        {shift.leftAreaAt && <LeftAreaPill at={shift.leftAreaAt} />}
+      </Row>
       <Button
         label={t("approvals.setExit")}
         onPress={() => router.navigate(`/shifts/${shift.id}/edit?close=yes`)}

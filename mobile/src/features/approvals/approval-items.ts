@@ -12,11 +12,16 @@ export type ApprovalItem =
   | { id: string; dispute: Change }
   | { id: string; shift: Shift };
 
-export function itemsOf({ requests, disputes, shiftsNeedingExit }: Approvals): ApprovalItem[] {
+export function itemsOf({
+  requests,
+  disputes,
+  shiftsNeedingExit,
+  shiftsLeftOpen,
+}: Approvals): ApprovalItem[] {
   return [
     ...disputes.map((dispute) => ({ id: dispute.id, dispute })),
     ...requests.map((request) => ({ id: request.id, request })),
-    ...shiftsNeedingExit.map((shift) => ({ id: shift.id, shift })),
+    ...[...shiftsNeedingExit, ...shiftsLeftOpen].map((shift) => ({ id: shift.id, shift })),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { reportsApi } from "@staff-clock/core/api/reports";
 import type { ClockState } from "@staff-clock/core/api/scans";
 import type { Shift } from "@staff-clock/core/api/shifts";
 import { openShiftAmong } from "@staff-clock/core/scan-table";
@@ -6,12 +7,17 @@ import { useMutation } from "@tanstack/react-query";
 import { useFocusEffect, useRouter } from "expo-router";
 import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { KEPT_OFFLINE } from "../../api/record-cache.ts";
+import { useRead } from "../../api/use-api.ts";
 import { useServices } from "../../services-context.ts";
+import { LinkBanner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
 import { Failure, Loading } from "../../ui/states.tsx";
 import { useNow } from "../../ui/use-now.ts";
-import { useMembership } from "../workplace/membership.ts";
+import { ReminderHint } from "../location/reminder-hint.tsx";
+import { useAskConsentOnce } from "../location/use-ask-consent-once.ts";
+import { useMembership, useThisMonth } from "../workplace/membership.ts";
 import { HoursSoFar } from "./hours-so-far.tsx";
 import { InboxNotices } from "./inbox-notices.tsx";
 import { OutboxNotices } from "./outbox-notices.tsx";
@@ -23,8 +29,10 @@ import { useScanner } from "./use-scanner.ts";
 
 export function ClockScreen(): ReactNode {
   const { t } = useTranslation();
-  const { workplace } = useMembership();
-  const state = useClockState();
+  const { id, workplace } = useMembership();
+  const state = useClockState(id);
+  // Read here too, so that My shifts has it offline even if it was never opened.
+  useRead(reportsApi.getMemberMonth, { id, month: useThisMonth() }, KEPT_OFFLINE);
   const { mutate: refresh, isError } = useMutation({ mutationFn: useServices().lastKnown.refresh });
   useFocusEffect(useCallback(() => refresh(), [refresh]));
 
@@ -41,18 +49,29 @@ export function ClockScreen(): ReactNode {
 }
 
 function Clock({ state }: { state: ClockState }): ReactNode {
+  const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const scanner = useScanner(now);
   const openShift = openShiftAmong(state.recentShifts);
+  useAskConsentOnce(state, openShift !== null && scanner.result !== null);
   return (
     <Scroll refreshable>
       <ScanFeedback scanner={scanner} openShift={openShift} />
       <OutboxNotices isScanning={scanner.busy} />
       <InboxNotices />
+      {openShift?.leftAreaAt && (
+        <LinkBanner
+          tone="attention"
+          icon="walk"
+          title={t("location.youLeft")}
+          href={`/shifts/${openShift.id}/forgotten-exit`}
+        />
+      )}
       <ShiftState openShift={openShift} />
       <ScanButtons openShift={openShift} now={now} scanner={scanner} />
       {openShift && <AlreadyLeft shift={openShift} />}
       <HoursSoFar state={state} now={now} />
+      {openShift && <ReminderHint consent={state.locationConsent} />}
     </Scroll>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { verdictCodeSchema, type RefusedScan, type StoredScan } from "../../outbox/entries.ts";
+import { isNotice, type Notice, type StoredScan } from "../../outbox/entries.ts";
 import { useServices } from "../../services-context.ts";
 import { Announcement } from "../../ui/banner.tsx";
 import { useFormat } from "../workplace/membership.ts";
@@ -8,12 +8,13 @@ import { useOutboxEntries } from "./use-clock.ts";
 
 export function OutboxNotices({ isScanning }: { isScanning: boolean }): ReactNode {
   const entries = useOutboxEntries();
-  const refused = entries.filter((entry) => entry.kind === "refused_scan");
+  const notices = entries.filter(isNotice);
+  const causeOf = ({ kind, cause }: Notice): string => `${kind} ${cause}`;
   const waiting = entries.filter((entry) => entry.kind === "scan");
   return (
     <>
-      {verdictCodeSchema.options.map((code) => (
-        <Refused key={code} code={code} scans={refused.filter((scan) => scan.code === code)} />
+      {[...new Set(notices.map(causeOf))].map((cause) => (
+        <DidNotClock key={cause} notices={notices.filter((notice) => causeOf(notice) === cause)} />
       ))}
       {waiting.length > 0 && !isScanning && <Waiting scans={waiting} />}
     </>
@@ -39,28 +40,43 @@ function Waiting({ scans }: { scans: StoredScan[] }): ReactNode {
   );
 }
 
-function Refused({ code, scans }: { code: RefusedScan["code"]; scans: RefusedScan[] }): ReactNode {
+/** One card for all the scans that share a cause. */
+function DidNotClock({ notices }: { notices: Notice[] }): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useServices();
-  const describe = useDescribeScan();
-  if (scans.length === 0) return null;
+  const scans = notices.map(useDescribeScan()).join(" · ");
+  const dismiss = (): void => notices.forEach(({ id }) => void outbox.dismiss(id));
+  const action = { label: t("common.dismiss"), onPress: dismiss };
+  const [first] = notices;
+  if (!first) return null;
+
+  if (first.kind === "held_scan") {
+    const detail = `${scans}\n${t(`held.${first.cause}`)}`;
+    return (
+      <Announcement
+        tone="attention"
+        icon="hourglass"
+        title={t("clock.held")}
+        detail={detail}
+        action={action}
+      />
+    );
+  }
+  const detail = t("clock.notRecorded", { scan: scans });
   return (
     <Announcement
       tone="harm"
-      title={t(`refusals.${code}`)}
-      detail={t("clock.notRecorded", { scan: scans.map(describe).join(" · ") })}
-      action={{
-        label: t("common.dismiss"),
-        onPress: () => scans.forEach(({ id }) => void outbox.dismiss(id)),
-      }}
+      title={t(`refusals.${first.cause}`)}
+      detail={detail}
+      action={action}
     />
   );
 }
 
-function useDescribeScan(): (scan: Pick<StoredScan, "intent" | "deviceTime">) => string {
+function useDescribeScan(): (scan: StoredScan | Notice) => string {
   const { t } = useTranslation();
   const format = useFormat();
   const { lastKnown } = useServices();
-  return ({ intent, deviceTime }) =>
-    t(`clock.scanAt.${intent}`, { when: format.dayAndTime(lastKnown.serverTimeAt(deviceTime)) });
+  return (scan) =>
+    t(`clock.scanAt.${scan.intent}`, { when: format.dayAndTime(lastKnown.timeOf(scan)) });
 }

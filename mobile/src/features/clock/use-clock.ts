@@ -2,15 +2,13 @@ import type { ClockState } from "@staff-clock/core/api/scans";
 import { useStore } from "zustand";
 import type { Entry } from "../../outbox/entries.ts";
 import { useServices } from "../../services-context.ts";
-import { useMembership } from "../workplace/membership.ts";
 
 /** The last known state plus the waiting scans. Undefined until the server has answered once. */
-export function useClockState(): ClockState | undefined {
+export function useClockState(memberId: string): ClockState | undefined {
   const { lastKnown, outbox } = useServices();
-  const { workplace } = useMembership();
   useStore(lastKnown.store);
   useStore(outbox.store);
-  return outbox.predictStates().find((state) => state.workplaceId === workplace.id);
+  return outbox.predictStates().find((state) => state.memberId === memberId);
 }
 
 export function useOutboxEntries(): Entry[] {

@@ -15,6 +15,7 @@ const HAPTICS: Record<ScanResult["outcome"], Haptic> = {
   clocked_in: "clocked_in",
   clocked_out: "clocked_out",
   saved: "saved",
+  held: "refused",
   ignored: "saved",
   double_tap: "saved",
   refused: "refused",

@@ -23,7 +23,7 @@ export function EditShiftScreen(): ReactNode {
         <TimesForm
           times={isClosing ? { ...shift, endAt: likelyEnd(shift, lastKnown.now()) } : shift}
           end={isClosing ? REQUIRED_TIME : OPTIONAL_TIME}
-          suggestedEnd={shift.claimedEndAt}
+          suggestedEnd={shift.claimedEndAt ?? shift.leftAreaAt}
           mayLeaveOpen={
             !isClosing && shift.status !== "pending_exit" && !isDoubtful(shift, lastKnown.now())
           }

@@ -21,16 +21,20 @@ export function ForgottenExitScreen(): ReactNode {
 function ExitClaim({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, startAt, claimedEndAt } = shift;
+  const { id, startAt, claimedEndAt, leftAreaAt } = shift;
   // A reminder can be tapped long after its shift was settled.
   if (shift.endAt || shift.status === "voided") return <Redirect href={`/shifts/${id}`} />;
 
   return (
     <>
       <Text>{t("corrections.whenDidYouLeave", { start: format.dayAndTime(startAt) })}</Text>
+      {leftAreaAt && (
+        <Text color="neutral">{t("location.noticedAt", { time: format.time(leftAreaAt) })}</Text>
+      )}
       <TimesForm
         times={{ startAt, endAt: claimedEndAt }}
         only="end"
+        suggestedEnd={leftAreaAt}
         end={REQUIRED_TIME}
         submitLabel={t("corrections.send")}
         send={(api, { endAt }) =>

@@ -10,6 +10,7 @@ import { EmptyState } from "../../ui/states.tsx";
 import { Text } from "../../ui/text.tsx";
 import { Touchable } from "../../ui/touchable.tsx";
 import { useFormat, useMembership } from "../workplace/membership.ts";
+import { kindLabel } from "./request-kind.ts";
 import { RequestState, RequestSummary } from "./request-summary.tsx";
 
 export function MyRequestsScreen(): ReactNode {
@@ -39,10 +40,10 @@ function OwnRequest({ request }: { request: CorrectionRequest }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const router = useRouter();
-  const { kind, shiftId, decidedByName: name, decisionReason: words } = request;
+  const { shiftId, decidedByName: name, decisionReason: words } = request;
   const card = (
     <Card gap="xs">
-      <Text variant="strong">{`${t(`requests.kind.${kind}`)} · ${format.day(dateToShow(request))}`}</Text>
+      <Text variant="strong">{`${kindLabel(t, request)} · ${format.day(dateToShow(request))}`}</Text>
       <RequestSummary request={request} />
       <RequestState request={request} />
       {words ? <Text>{t("requests.decisionReason", { name, words })}</Text> : null}

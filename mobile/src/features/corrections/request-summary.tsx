@@ -22,6 +22,9 @@ interface Props {
 /** What was asked for, and why. */
 export function RequestSummary({ request }: Props): ReactNode {
   const { t } = useTranslation();
+  const heldReasons = [request.startScan, request.endScan].flatMap(
+    (scan) => scan?.heldReason ?? [],
+  );
   return (
     <>
       {request.state === "pending" ? (
@@ -29,6 +32,9 @@ export function RequestSummary({ request }: Props): ReactNode {
       ) : (
         <AsAsked request={request} />
       )}
+      {[...new Set(heldReasons)].map((reason) => (
+        <Text key={reason}>{t(`held.${reason}`)}</Text>
+      ))}
       {request.reason ? <Text>{t("log.quote", { words: request.reason })}</Text> : null}
     </>
   );

@@ -10,6 +10,7 @@ import { Screen } from "../../ui/screen.tsx";
 import { EmptyState } from "../../ui/states.tsx";
 import { Text } from "../../ui/text.tsx";
 import { ElapsedMinutes, useStartLabel } from "../shifts/elapsed.tsx";
+import { LeftAreaPill } from "../shifts/left-area-pill.tsx";
 import { useMembership } from "../workplace/membership.ts";
 import { SetUpGuide } from "./set-up-guide.tsx";
 
@@ -56,6 +57,7 @@ function OpenShiftRow({ shift }: { shift: Shift }): ReactNode {
       leading={<Avatar name={shift.displayName} />}
       title={shift.displayName}
       detail={t("shifts.since", { start })}
+      pills={shift.leftAreaAt && <LeftAreaPill at={shift.leftAreaAt} />}
       trailing={<ElapsedMinutes since={shift.startAt} />}
       onPress={() => router.navigate(`/shifts/${shift.id}`)}
     />

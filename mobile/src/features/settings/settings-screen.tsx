@@ -7,6 +7,7 @@ import { Card, Column } from "../../ui/layout.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
 import { Text } from "../../ui/text.tsx";
+import { ConsentSetting } from "../location/consent-setting.tsx";
 import { isManager, useAccount, useChosenMembership } from "../workplace/membership.ts";
 import { LanguageChoice } from "./language-choice.tsx";
 import { SignOutButton } from "./sign-out-button.tsx";
@@ -50,6 +51,7 @@ function WorkplaceSettings({ membership }: { membership: Membership }): ReactNod
           onPress={() => router.navigate("/tags")}
         />
       )}
+      {membership.status === "active" && <ConsentSetting memberId={membership.id} />}
     </Column>
   );
 }

@@ -2,12 +2,14 @@ import { reportsApi, type MemberMonth as Month } from "@staff-clock/core/api/rep
 import { formatHours } from "@staff-clock/core/time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { KEPT_OFFLINE } from "../../api/record-cache.ts";
 import { useRead } from "../../api/use-api.ts";
 import { Figure } from "../../ui/figure.tsx";
 import { Card, Row } from "../../ui/layout.tsx";
 import { List } from "../../ui/list.tsx";
 import { EmptyState } from "../../ui/states.tsx";
 import { MonthSwitcher, useShownMonth } from "../report/month-switcher.tsx";
+import { useMembership } from "../workplace/membership.ts";
 import { DayBars } from "./day-bars.tsx";
 import { ShiftRow } from "./shift-row.tsx";
 
@@ -19,7 +21,12 @@ interface Props {
 /** One person's month, the same for them and for their manager. */
 export function MemberMonth({ memberId, header }: Props): ReactNode {
   const { t } = useTranslation();
-  const query = useRead(reportsApi.getMemberMonth, { id: memberId, month: useShownMonth() });
+  const keeping = memberId === useMembership().id ? KEPT_OFFLINE : undefined;
+  const query = useRead(
+    reportsApi.getMemberMonth,
+    { id: memberId, month: useShownMonth() },
+    keeping,
+  );
   return (
     <>
       <MonthSwitcher />

@@ -9,6 +9,7 @@ import { Pill } from "../../ui/pill.tsx";
 import { Text } from "../../ui/text.tsx";
 import { TimelineStep } from "../../ui/timeline.tsx";
 import { ChangeSummary } from "../corrections/change-summary.tsx";
+import { isFromHeldScan } from "../corrections/request-kind.ts";
 import { RequestState, RequestSummary } from "../corrections/request-summary.tsx";
 import { useFormat } from "../workplace/membership.ts";
 
@@ -75,7 +76,11 @@ function RequestStep({ request }: { request: CorrectionRequest }): ReactNode {
     <TimelineStep
       icon="paper-plane-outline"
       tone="neutral"
-      title={t("log.requested", { name: request.displayName })}
+      title={
+        isFromHeldScan(request)
+          ? t("requests.kind.held_scan")
+          : t("log.requested", { name: request.displayName })
+      }
       when={when}
     >
       <RequestSummary request={request} />

@@ -9,6 +9,7 @@ import { Pill } from "../../ui/pill.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useFormat } from "../workplace/membership.ts";
 import { ElapsedMinutes } from "./elapsed.tsx";
+import { LeftAreaPill } from "./left-area-pill.tsx";
 import { StatusPill } from "./status-pill.tsx";
 
 export function TimesCard({ shift }: { shift: Shift }): ReactNode {
@@ -36,6 +37,11 @@ export function TimesCard({ shift }: { shift: Shift }): ReactNode {
           late={shift.endSyncedLate}
         />
       </Row>
+      {shift.leftAreaAt && (
+        <Row>
+          <LeftAreaPill at={shift.leftAreaAt} />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -1,0 +1,15 @@
+// What the app does when the system wakes it with no screen.
+import type { Services } from "./services.ts";
+
+/** Android allows 15 seconds, so the network comes last. */
+export async function onAreaExit(services: Services, shiftId: string): Promise<void> {
+  await services.load();
+  await services.areaWatch.noteExit(shiftId);
+  await onPeriodicWake(services);
+}
+
+export async function onPeriodicWake(services: Services): Promise<void> {
+  await services.load();
+  await services.sync();
+  await services.areaWatch.matchFacts();
+}
