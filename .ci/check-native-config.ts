@@ -47,6 +47,11 @@ await test("iOS runs background tasks, but has no background location mode", () 
   assert.deepEqual(info.UIBackgroundModes, ["fetch", "processing"]);
 });
 
+await test("iOS permits the periodic task", () => {
+  const identifiers = info.BGTaskSchedulerPermittedIdentifiers;
+  assert.deepEqual(identifiers, ["com.expo.modules.backgroundtask.processing"]);
+});
+
 await test("iOS asks only for NFC and location", () => {
   const prompts = Object.keys(info).filter((key) => key.includes("UsageDescription"));
   assert.deepEqual(new Set(prompts), new Set([...PROMPTS, DEV_CLIENT_PROMPT]));

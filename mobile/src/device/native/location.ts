@@ -4,9 +4,9 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
-  type LocationPermissionResponse,
 } from "expo-location";
 import type { Location } from "../device.ts";
+import { isPrecise } from "./location-access.ts";
 
 // The library has no time limit of its own, and indoors a fix may never come.
 const FIX_TIMEOUT_MS = 15_000;
@@ -24,11 +24,6 @@ export function createLocation(clock: Clock): Location {
       }
     },
   };
-}
-
-/** Approximate location counts as granted, but can be kilometres off. */
-function isPrecise({ ios, android }: LocationPermissionResponse): boolean {
-  return ios?.accuracy === "full" || android?.accuracy === "fine";
 }
 
 function waitForFix(clock: Clock): Promise<Point | "unavailable"> {

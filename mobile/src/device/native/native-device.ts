@@ -5,6 +5,7 @@ import type { Device } from "../device.ts";
 import { AreaMap } from "./area-map.tsx";
 import { dialogs } from "./dialogs.ts";
 import { onForegroundChange } from "./foreground.ts";
+import { createGeofence } from "./geofence.ts";
 import { haptics } from "./haptics.ts";
 import { readLanguageCode } from "./language.ts";
 import { createLocation } from "./location.ts";
@@ -28,6 +29,7 @@ export function createNativeDevice(): Device {
     outboxStore: createOutboxStore(),
     nfc: createNfc(),
     location: createLocation(systemClock),
+    geofence: createGeofence(systemClock),
     notifications: createNotifications(Storage),
     haptics,
     sharing,

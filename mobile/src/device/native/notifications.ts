@@ -1,19 +1,25 @@
+import type { Channel } from "@staff-clock/core/api/notifications";
 import {
   addNotificationReceivedListener,
   addNotificationResponseReceivedListener,
   AndroidImportance,
   getExpoPushTokenAsync,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  PermissionStatus,
   requestPermissionsAsync,
+  scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
   type NotificationBehavior,
   type NotificationResponse,
 } from "expo-notifications";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import type { KeyValueStore, Notifications } from "../device.ts";
 
 const ASKED_KEY = "asked-for-notifications";
+const REMINDERS: Channel = "reminders";
 
 const WHILE_IN_FRONT: NotificationBehavior = {
   shouldShowBanner: true,
@@ -36,6 +42,18 @@ export function createNotifications(storage: KeyValueStore): Notifications {
         await requestPermissionsAsync();
       }
     },
+    async isAllowed() {
+      // Not `granted`, which on Android can be true with the app's notifications switched off.
+      const { status } = await getPermissionsAsync();
+      return status === PermissionStatus.GRANTED && !(await isSwitchedOff(REMINDERS));
+    },
+    openSettings: () => Linking.openSettings(),
+    async remind(reminder) {
+      await scheduleNotificationAsync({
+        content: { ...reminder, sound: true },
+        trigger: { channelId: REMINDERS },
+      });
+    },
     async getPushToken() {
       const token = await getExpoPushTokenAsync();
       return token.data;
@@ -56,6 +74,13 @@ async function nameChannels(names: Record<string, string>): Promise<void> {
       enableVibrate: true,
     });
   }
+}
+
+/** Android lets each channel be switched off by itself. */
+async function isSwitchedOff(channel: Channel): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  const settings = await getNotificationChannelAsync(channel);
+  return settings?.importance === AndroidImportance.NONE;
 }
 
 /** Android reports "denied, can ask again" both before the first prompt and after one refusal. */

@@ -1,10 +1,11 @@
 import { EventEmitter } from "expo";
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 const NAMES = { changes: "Changes", reminders: "Reminders" };
 const DATA = { kind: "shift_changed" };
 const OTHER_DATA = { kind: "request_answered" };
+const REMINDER = { title: "Still clocked in", body: "Did you forget to clock out?", data: DATA };
 const PUSH_TOKEN = "ExponentPushToken[abc]";
 
 // Only the native half is replaced, so the library's own JavaScript runs. It looks for the native
@@ -15,6 +16,7 @@ const mockNative = {
   ExpoNotificationsHandlerModule: new EventEmitter(),
   ExpoNotificationChannelManager: {},
   ExpoNotificationPermissionsModule: {},
+  ExpoNotificationScheduler: {},
   ExpoPushTokenManager: { addListener() {}, getDevicePushTokenAsync: async () => "device-token" },
   NotificationsServerRegistrationModule: {
     getInstallationIdAsync: async () => "installation",
@@ -39,6 +41,59 @@ test("setting up asks for permission", async () => {
   await phone.startApp().setUp(NAMES);
 
   expect(phone.steps).toContain("ask");
+});
+
+test("notifications are allowed once permission is granted", async () => {
+  const app = aPhone({ permission: { status: "granted", granted: true } }).startApp();
+  await app.setUp(NAMES);
+
+  expect(await app.isAllowed()).toBe(true);
+});
+
+test.each(["denied", "undetermined"])("a permission that is %s allows none", async (status) => {
+  const app = aPhone({ permission: { status, granted: false } }).startApp();
+
+  expect(await app.isAllowed()).toBe(false);
+});
+
+test("checking whether they are allowed shows no prompt", async () => {
+  const phone = aPhone({ permission: { status: "undetermined", granted: false } });
+
+  await phone.startApp().isAllowed();
+
+  expect(phone.steps).toEqual([]);
+});
+
+test("the settings open at the app's own page", async () => {
+  const openAppPage = jest.spyOn(Linking, "openSettings");
+
+  await aPhone().startApp().openSettings();
+
+  expect(openAppPage).toHaveBeenCalled();
+});
+
+test("a reminder has its text, its data and a sound", async () => {
+  const phone = aPhone();
+
+  await phone.startApp().remind(REMINDER);
+
+  expect(phone.scheduled).toMatchObject([{ content: { ...REMINDER, sound: true } }]);
+});
+
+test("a reminder shows at once, and on Android's reminders channel", async () => {
+  const phone = aPhone();
+
+  await phone.startApp().remind(REMINDER);
+
+  expect(phone.scheduled[0].trigger).toEqual(
+    Platform.select({ ios: null, android: { type: "channel", channelId: "reminders" } }),
+  );
+});
+
+test("a reminder needs no network", async () => {
+  await aPhone().startApp().remind(REMINDER);
+
+  expect(fetch).not.toHaveBeenCalled();
 });
 
 test("the push token is Expo's, for the project in the app config", async () => {
@@ -174,6 +229,23 @@ if (Platform.OS === "android") {
       expect(phone.channels.changes.name).toBe("שינויים");
     });
 
+    test("notifications that are switched off are not allowed, even with permission", async () => {
+      const app = aPhone({ permission: { status: "denied", granted: true } }).startApp();
+
+      expect(await app.isAllowed()).toBe(false);
+    });
+
+    test("switching off only the reminders channel counts as not allowed", async () => {
+      const phone = aPhone();
+      phone.channels.reminders = { importance: AndroidImportance.NONE };
+
+      expect(await phone.startApp().isAllowed()).toBe(false);
+    });
+
+    test("a channel that does not exist yet is no obstacle, since the library has a fallback", async () => {
+      expect(await aPhone().startApp().isAllowed()).toBe(true);
+    });
+
     test("someone who refused is not asked again at the next start", async () => {
       const phone = aPhone();
       await phone.startApp().setUp(NAMES);
@@ -185,7 +257,7 @@ if (Platform.OS === "android") {
   });
 }
 
-function aPhone({ projectId = "project" } = {}) {
+function aPhone({ projectId = "project", permission = { status: "granted", granted: true } } = {}) {
   const { ExpoNotificationsEmitter: emitter, ExpoNotificationsHandlerModule: handler } = mockNative;
   const disk = new Map();
   const storage = {
@@ -194,6 +266,7 @@ function aPhone({ projectId = "project" } = {}) {
   };
   const steps = [];
   const channels = {};
+  const scheduled = [];
   let lastTap = null;
 
   Constants.expoConfig = { extra: { eas: { projectId } } };
@@ -210,6 +283,13 @@ function aPhone({ projectId = "project" } = {}) {
     steps.push("ask");
     return { status: "denied", granted: false, canAskAgain: Platform.OS === "android" };
   };
+  mockNative.ExpoNotificationPermissionsModule.getPermissionsAsync = async () => permission;
+  mockNative.ExpoNotificationChannelManager.getNotificationChannelAsync = async (id) =>
+    channels[id] ?? null;
+  mockNative.ExpoNotificationScheduler.scheduleNotificationAsync = async (id, content, trigger) => {
+    scheduled.push({ content, trigger });
+    return id;
+  };
 
   function announceLastTap() {
     emitter.emit("onDidReceiveNotificationResponse", lastTap);
@@ -218,6 +298,7 @@ function aPhone({ projectId = "project" } = {}) {
   return {
     steps,
     channels,
+    scheduled,
     announceLastTap,
     startApp: () => createNotifications(storage),
     tap(notification) {
