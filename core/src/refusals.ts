@@ -44,7 +44,7 @@ export const REFUSALS = {
   reason_required: { status: 400, message: "A reason of at least 3 characters is required." },
   reason_too_long: { status: 400, message: "A reason or comment has at most 500 characters." },
   request_decided: { status: 409, message: "This request is already decided." },
-  request_superseded: { status: 409, message: "A newer request or an edit replaced this one." },
+  request_superseded: { status: 409, message: "This request was replaced or withdrawn." },
   already_answered: { status: 409, message: "This is not waiting for an answer." },
 } as const;
 

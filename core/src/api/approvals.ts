@@ -15,6 +15,8 @@ export type Approvals = z.infer<typeof approvalsSchema>;
 
 const inboxSchema = z.object({
   unansweredEdits: z.array(changeSchema),
+  /** To their disputes, in the last few days. */
+  replies: z.array(changeSchema),
   shiftsNeedingExit: z.array(shiftSchema),
   /** Pending, or rejected in the last few days. */
   requests: z.array(requestSchema),

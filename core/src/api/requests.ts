@@ -1,6 +1,13 @@
 import * as z from "zod";
 import { reasonSchema, remarkSchema } from "../typed-input.ts";
-import { idParams, idSchema, instantSchema, minuteSchema, type Endpoint } from "./endpoint.ts";
+import {
+  emptyReply,
+  idParams,
+  idSchema,
+  instantSchema,
+  minuteSchema,
+  type Endpoint,
+} from "./endpoint.ts";
 
 export const heldReasonSchema = z.enum([
   "tag_switched_off",
@@ -34,7 +41,7 @@ export const requestSchema = z.object({
   endScan: heldScanSchema.nullable(),
   reason: z.string().nullable(),
   createdAt: instantSchema,
-  state: z.enum(["pending", "approved", "rejected", "superseded"]),
+  state: z.enum(["pending", "approved", "rejected", "superseded", "withdrawn"]),
   decidedByName: z.string().nullable(),
   decisionReason: z.string().nullable(),
   decidedAt: instantSchema.nullable(),
@@ -118,6 +125,15 @@ export const requestsApi = {
     method: "GET",
     url: "/requests/:id",
     schema: { summary: "One request", params: idParams, response: { 200: requestSchema } },
+  },
+  withdraw: {
+    method: "POST",
+    url: "/requests/:id/withdrawal",
+    schema: {
+      summary: "Take a pending request back",
+      params: idParams,
+      response: { 200: emptyReply },
+    },
   },
   decide: {
     method: "POST",

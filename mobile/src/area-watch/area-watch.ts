@@ -8,7 +8,7 @@ import type { Area, Device } from "../device/device.ts";
 import type { LastKnown } from "../outbox/last-known.ts";
 import type { Outbox } from "../outbox/outbox.ts";
 
-// Right after clocking in, the system's stale fix can look like an exit.
+// Right after watching begins, the system's stale fix can look like an exit.
 const DOUBT_EXITS_FOR_MS = 5 * MINUTE_MS;
 
 export interface AreaWatch {
@@ -28,8 +28,8 @@ export function createAreaWatch(
   { outbox, lastKnown, i18n }: { outbox: Outbox; lastKnown: LastKnown; i18n: I18n },
 ): AreaWatch {
   const wanted = (): Watched | undefined => chooseShiftToWatch(outbox.predictStates());
-  // An exit is often reported twice in a row, sooner than the first can be stored.
-  let lastExitShiftId: string | undefined;
+  let watchingSince: Date | undefined;
+  let lastExit = Promise.resolve();
 
   async function matchFacts(): Promise<void> {
     const area = wanted()?.area;
@@ -39,14 +39,21 @@ export function createAreaWatch(
       return;
     }
     // Registering again would make the system report its state again.
-    if (watchedId !== area.shiftId) await geofence.watch(area);
+    if (watchedId === area.shiftId) return;
+    watchingSince = lastKnown.now();
+    await geofence.watch(area);
   }
 
-  async function noteExit(shiftId: string): Promise<void> {
+  // In turn, since an exit is often reported twice, sooner than the first can be stored.
+  function noteExit(shiftId: string): Promise<void> {
+    const run = (): Promise<void> => storeAndRemind(shiftId);
+    lastExit = lastExit.then(run, run);
+    return lastExit;
+  }
+
+  async function storeAndRemind(shiftId: string): Promise<void> {
     const watched = wanted();
     if (watched?.shift.id !== shiftId || !(await isBelievable(watched))) return;
-    if (lastExitShiftId === shiftId) return;
-    lastExitShiftId = shiftId;
 
     await outbox.add({ ...outbox.stamp(), kind: "area_exit", shiftId });
     await notifications.remind({
@@ -57,8 +64,8 @@ export function createAreaWatch(
   }
 
   async function isBelievable({ shift, area }: Watched): Promise<boolean> {
-    if (msBetween(shift.startAt, lastKnown.now()) > DOUBT_EXITS_FOR_MS) return true;
-    return geofence.isOutside(area);
+    const watchedMs = msBetween(watchingSince ?? shift.startAt, lastKnown.now());
+    return watchedMs > DOUBT_EXITS_FOR_MS || geofence.isOutside(area);
   }
 
   // After a failure the next change of facts tries again, and the server's backstop stands.

@@ -34,11 +34,11 @@ const refusals = {
   nothing_changed: "These are already the shift's times.",
   shift_voided: "This shift was voided, and can't be changed.",
   shift_closed: "This shift is already closed. Request a correction instead.",
-  cannot_stay_open: "This person has an open or later shift, so this one needs an end.",
+  cannot_stay_open: "This person already has an open or later shift, so this one can't stay open.",
   reason_required: "Give a reason of at least 3 characters.",
   reason_too_long: "Use at most 500 characters.",
   request_decided: "This request was already decided.",
-  request_superseded: "A newer request or an edit replaced this one.",
+  request_superseded: "This request was replaced or withdrawn.",
   already_answered: "This was already answered.",
 } satisfies Record<RefusalCode, string>;
 
@@ -357,10 +357,12 @@ export const en = {
       approved: "Approved",
       rejected: "Rejected",
       superseded: "Replaced by a later change",
+      withdrawn: "Withdrawn",
     },
     start: "Start: {{when}}",
     end: "End: {{when}}",
     decisionReason: "{{name, isolated}}: “{{words, isolated}}”",
+    withdraw: "Withdraw",
   },
   approvals: {
     title: "Approvals",
@@ -387,6 +389,7 @@ export const en = {
     rejected: "Your request about {{day}} was rejected",
     pending_one: "Your request awaits approval",
     pending_other: "{{count}} requests await approval",
+    replied: "Your dispute has a reply",
   },
   channels: {
     changes: "Requests and changes",
@@ -416,7 +419,8 @@ export const en = {
       declined: "You haven't allowed the use of location.",
       denied: "Location must be allowed all the time.",
       approximate: "Precise location is off for this app.",
-      location_off: "The phone's location is off.",
+      location_off:
+        "The phone's location is off. On an iPhone it's under Settings, Privacy & Security.",
       notifications_off: "Notifications are off for this app.",
     },
     fix: "Turn it on",

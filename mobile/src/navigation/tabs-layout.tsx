@@ -51,6 +51,7 @@ function useBarOptions(): BottomTabNavigationOptions {
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.neutral,
     tabBarBadgeStyle: {
+      end: -8,
       backgroundColor: colors.attention,
       color: colors.card,
       fontFamily: FONTS.medium,

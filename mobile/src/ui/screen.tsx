@@ -1,5 +1,5 @@
 import { useIsFocused, useRouter } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
@@ -7,6 +7,7 @@ import {
   RefreshControl,
   ScrollView,
   StyleSheet,
+  type ScrollViewInstance,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "../services-context.ts";
@@ -84,14 +85,16 @@ function Header({ title, subtitle, place }: Omit<Props, "children">): ReactNode 
 }
 
 interface ScrollProps {
+  ref?: Ref<ScrollViewInstance>;
   refreshable?: boolean;
   children: ReactNode;
 }
 
-export function Scroll({ refreshable, children }: ScrollProps): ReactNode {
+export function Scroll({ ref, refreshable, children }: ScrollProps): ReactNode {
   const pull = usePullToRefresh();
   return (
     <ScrollView
+      ref={ref}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}

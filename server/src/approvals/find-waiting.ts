@@ -1,12 +1,16 @@
 import type { Approvals, Inbox } from "@staff-clock/core/api/approvals";
 import { addMs, DAY_MS } from "@staff-clock/core/time";
-import { listOpenDisputes, listUnansweredEdits } from "../changes/find-changes.ts";
+import {
+  listOpenDisputes,
+  listRepliesSince,
+  listUnansweredEdits,
+} from "../changes/find-changes.ts";
 import { listPendingOrRejectedSince, listPendingRequests } from "../requests/find-requests.ts";
 import type { Services } from "../services.ts";
 import { listOpenShifts, listShiftsNeedingExit } from "../shifts/find-shifts.ts";
 
-// A push may never arrive, so the Clock screen tells of a rejection too.
-const REJECTION_SHOWS_FOR_MS = 3 * DAY_MS;
+// A push may never arrive, so the Clock screen tells of rejections and replies too.
+const NEWS_SHOWS_FOR_MS = 3 * DAY_MS;
 
 export async function findApprovals({ db }: Services, workplaceId: string): Promise<Approvals> {
   const [requests, disputes, shiftsNeedingExit, openShifts] = await Promise.all([
@@ -20,10 +24,12 @@ export async function findApprovals({ db }: Services, workplaceId: string): Prom
 }
 
 export async function findInbox({ db, clock }: Services, memberId: string): Promise<Inbox> {
-  const [unansweredEdits, shiftsNeedingExit, requests] = await Promise.all([
+  const since = addMs(clock.now(), -NEWS_SHOWS_FOR_MS);
+  const [unansweredEdits, replies, shiftsNeedingExit, requests] = await Promise.all([
     listUnansweredEdits(db, memberId),
+    listRepliesSince(db, memberId, since),
     listShiftsNeedingExit(db, { memberId }),
-    listPendingOrRejectedSince(db, memberId, addMs(clock.now(), -REJECTION_SHOWS_FOR_MS)),
+    listPendingOrRejectedSince(db, memberId, since),
   ]);
-  return { unansweredEdits, shiftsNeedingExit, requests };
+  return { unansweredEdits, replies, shiftsNeedingExit, requests };
 }

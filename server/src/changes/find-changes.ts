@@ -14,6 +14,11 @@ export function listUnansweredEdits(db: Db, memberId: string): Promise<Change[]>
   return listChanges(db, sql`entry.member_id = ${memberId} and awaits_answer`);
 }
 
+export function listRepliesSince(db: Db, memberId: string, since: Date): Promise<Change[]> {
+  const isReplyTo = sql`action = 'replied' and entry.member_id = ${memberId}`;
+  return listChanges(db, sql`${isReplyTo} and entry.created_at > ${since}`);
+}
+
 export function listOpenDisputes(db: Db, workplaceId: string): Promise<Change[]> {
   return listChanges(db, sql`open_disputes.workplace_id = ${workplaceId}`);
 }

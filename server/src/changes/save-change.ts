@@ -25,7 +25,9 @@ export async function saveEdit(locked: Locked, edit: Act): Promise<Shift> {
   await supersedeRequestOn(locked, after.id);
   await locked.db.deleteFrom("openDisputes").where("shiftId", "=", after.id).execute();
   await saveChange(locked, action, { ...edit, after });
-  await notify(locked, `shift_${action}`, { shiftId: after.id, at: after.startAt });
+  if (edit.actorId !== after.memberId) {
+    await notify(locked, `shift_${action}`, { shiftId: after.id, at: after.startAt });
+  }
   return after;
 }
 

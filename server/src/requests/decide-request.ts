@@ -7,6 +7,7 @@ import type { Locked } from "../members/under-lock.ts";
 import { notify } from "../notifications/notify.ts";
 import { findShift } from "../shifts/find-shifts.ts";
 import { mayOpen, passGate } from "../shifts/gate.ts";
+import { shiftUpdate } from "../shifts/shift-writes.ts";
 import { reopened } from "../shifts/with-times.ts";
 import { hasOtherTimes, shiftAsApproved } from "./approved-shift.ts";
 import { findRequest } from "./find-requests.ts";
@@ -19,11 +20,7 @@ export async function decideRequest(
   id: string,
   decision: Decision,
 ): Promise<CorrectionRequest> {
-  const request = await findRequest(locked.db, id);
-  if (request.decidedByName)
-    throw new Refusal("request_decided", { decidedBy: request.decidedByName });
-  if (request.state === "superseded") throw new Refusal("request_superseded");
-
+  const request = await findPendingRequest(locked, id);
   const needsReason = !decision.approve || hasOtherTimes(request, decision);
   if (needsReason && !reasonSchema.safeParse(decision.reason).success) {
     throw new Refusal("reason_required", { field: "reason" });
@@ -34,6 +31,28 @@ export async function decideRequest(
   return findRequest(locked.db, id);
 }
 
+/** The employee takes a request back. It stays on record. */
+export async function withdrawRequest(locked: Locked, id: string): Promise<void> {
+  const { db, now } = locked;
+  const { shiftId } = await findPendingRequest(locked, id);
+  await db
+    .updateTable("correctionRequests")
+    .set({ state: "withdrawn", decidedAt: now })
+    .where("id", "=", id)
+    .execute();
+  if (!shiftId) return;
+  const shift = await withoutClaim(locked, await findShift(db, shiftId));
+  await db.executeQuery(shiftUpdate(db, shift));
+}
+
+async function findPendingRequest({ db }: Locked, id: string): Promise<CorrectionRequest> {
+  const request = await findRequest(db, id);
+  const decidedBy = request.decidedByName;
+  if (decidedBy) throw new Refusal("request_decided", { decidedBy });
+  if (request.state !== "pending") throw new Refusal("request_superseded");
+  return request;
+}
+
 async function approve(
   locked: Locked,
   request: CorrectionRequest,
@@ -41,6 +60,7 @@ async function approve(
 ): Promise<void> {
   const before = request.shiftId ? await findShift(locked.db, request.shiftId) : null;
   const after = shiftAsApproved(before, request, decision);
+  if (after === before && hasOtherTimes(request, decision)) throw new Refusal("nothing_changed");
   await passGate(locked, after);
   // First, or the edit below would supersede this very request.
   await markDecided(locked, request, decision);
@@ -65,9 +85,14 @@ async function reject(
   if (!shiftId) return;
 
   const before = await findShift(locked.db, shiftId);
-  const reopens = before.claimedEndAt && (await mayOpen(locked, before));
-  const after = reopens ? reopened(before) : { ...before, claimedEndAt: null };
+  const after = await withoutClaim(locked, before);
   await saveChange(locked, "rejected", { ...decision, before, after });
+}
+
+/** The shift opens again if it may. Otherwise it needs an exit time. */
+async function withoutClaim(locked: Locked, shift: Shift): Promise<Shift> {
+  const reopens = shift.claimedEndAt && (await mayOpen(locked, shift));
+  return reopens ? reopened(shift) : { ...shift, claimedEndAt: null };
 }
 
 async function markDecided(

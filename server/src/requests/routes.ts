@@ -1,8 +1,9 @@
 import { requestsApi } from "@staff-clock/core/api/requests";
 import type { Server } from "../http/create-http-server.ts";
+import { emptyAfter } from "../http/empty-reply.ts";
 import { writeRecords } from "../http/write-records.ts";
 import type { Services } from "../services.ts";
-import { decideRequest } from "./decide-request.ts";
+import { decideRequest, withdrawRequest } from "./decide-request.ts";
 import { findRequest, listLatestRequests } from "./find-requests.ts";
 import { claimExit, requestCorrection, requestMissingShift } from "./make-request.ts";
 
@@ -42,5 +43,11 @@ export function addRequestRoutes(server: Server, services: Services): void {
       writeRecords(services, grant, (locked, actorId) =>
         decideRequest(locked, actorId, params.id, body),
       ),
+  });
+  server.route({
+    ...requestsApi.withdraw,
+    config: { access: { record: "request", allow: ["activeOwner"] } },
+    handler: ({ grant, params }) =>
+      writeRecords(services, grant, (locked) => emptyAfter(withdrawRequest(locked, params.id))),
   });
 }

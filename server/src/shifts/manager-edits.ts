@@ -1,9 +1,11 @@
+import type { CorrectionRequest } from "@staff-clock/core/api/requests";
 import type { NewShift, Shift, ShiftEdit } from "@staff-clock/core/api/shifts";
 import { Refusal } from "@staff-clock/core/refusals";
 import { openShiftAt } from "@staff-clock/core/scan-effects";
 import { randomUUID } from "node:crypto";
 import { saveEdit } from "../changes/save-change.ts";
 import type { Locked } from "../members/under-lock.ts";
+import { supersede } from "../requests/request-writes.ts";
 import { findUnvoidedShift, mayOpen, passGate } from "./gate.ts";
 import { byManager, reopened, withEnd, withStart } from "./with-times.ts";
 
@@ -12,6 +14,7 @@ export async function addShift(locked: Locked, actorId: string, added: NewShift)
   const after = withEnd(open, byManager(added.endAt));
   await passGate(locked, after);
   if (after.status === "open") await checkMayOpen(locked, after);
+  await supersede(locked, (request) => isGrantedBy(after, request));
   return saveEdit(locked, { actorId, reason: added.reason, before: null, after });
 }
 
@@ -44,4 +47,11 @@ export async function voidShift(
 
 async function checkMayOpen(locked: Locked, shift: Shift): Promise<void> {
   if (!(await mayOpen(locked, shift))) throw new Refusal("cannot_stay_open", { field: "endAt" });
+}
+
+/** A request for a missing shift has nothing left to ask once all its hours have been added. */
+function isGrantedBy({ startAt, endAt }: Shift, request: CorrectionRequest): boolean {
+  if (request.shiftId || !endAt) return false;
+  const times = [request.proposedStart, request.proposedEnd];
+  return times.every((time) => !time || (startAt <= time && time <= endAt));
 }

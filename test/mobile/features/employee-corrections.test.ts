@@ -157,3 +157,15 @@ test("accepting an edit is shown in the log", async () => {
 
   expect(await see("Accepted Mon 5 Oct, 23:00")).toBeOnTheScreen();
 });
+
+test("a refusal of the time that a form does not draw is shown all the same", async () => {
+  const { cafe, dana } = await aCafeWithShift(at("12:00"));
+  const phone = await aPhone(cafe.server, dana);
+  await phone.scan(cafe.tag);
+  await press("I was leaving");
+
+  await pick("Start time", "07:00");
+  await press("Send for approval");
+
+  expect(await see(/This overlaps the shift of/)).toBeOnTheScreen();
+});

@@ -38,6 +38,15 @@ test("a reply takes a dispute off Approvals, and both stay in the log", async ()
   ]);
 });
 
+test("a reply is in the employee's inbox, in case its push is lost", async () => {
+  const { manager, dana, edit } = await aCafeWithEdit();
+  await ok(dana.dispute(edit));
+
+  await ok(manager.post(`/changes/${edit.id}/reply`, { reason: "See the till" }));
+
+  expect((await dana.inbox()).replies).toMatchObject([{ reason: "See the till" }]);
+});
+
 test("another edit takes a dispute off Approvals", async () => {
   const { cafe, manager, dana, shift, edit } = await aCafeWithEdit();
   await ok(dana.dispute(edit));

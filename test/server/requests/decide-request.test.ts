@@ -137,3 +137,23 @@ test("a request that an edit superseded cannot be approved", async () => {
 
   expect((await manager.approve(claim)).body.code).toBe("request_superseded");
 });
+
+test("a request cannot be approved with the times already on record", async () => {
+  const { manager, dana, shift } = await aCafeWithShift(at("16:00"));
+  const request = await ok(dana.request(shift, { endAt: at("17:00") }));
+
+  const { body } = await manager.approve(request, { endAt: at("16:00"), reason: "As scanned" });
+
+  expect(body.code).toBe("nothing_changed");
+});
+
+test("a withdrawn claim stays on record, and its shift is open again", async () => {
+  const { cafe, dana, shift, claim } = await aClaimOf1700();
+
+  await ok(dana.post(`/requests/${claim.id}/withdrawal`));
+
+  expect(await cafe.shift(shift)).toMatchObject({
+    status: "open",
+    requests: [{ state: "withdrawn" }],
+  });
+});

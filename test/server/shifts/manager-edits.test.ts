@@ -127,3 +127,15 @@ test("a start moved across midnight on the 1st moves the shift to the month befo
   expect((await cafe.report("2026-09")).minutes).toBe(300);
   expect((await cafe.report("2026-10")).minutes).toBe(0);
 });
+
+test.each([
+  ["20:00", 0],
+  ["19:00", 1],
+])("adding 18:00–%s leaves %i requests for 18:00–20:00", async (end, count) => {
+  const { cafe, manager, dana } = await aCafeWithShift(at("12:00"));
+  await ok(dana.requestShift(at("18:00"), at("20:00")));
+
+  await ok(manager.add(dana, at("18:00"), at(end)));
+
+  expect((await cafe.approvals()).requests).toHaveLength(count);
+});

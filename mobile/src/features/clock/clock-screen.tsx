@@ -5,8 +5,9 @@ import { openShiftAmong } from "@staff-clock/core/scan-table";
 import { MINUTE_MS } from "@staff-clock/core/time";
 import { useMutation } from "@tanstack/react-query";
 import { useFocusEffect, useRouter } from "expo-router";
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollViewInstance } from "react-native";
 import { KEPT_OFFLINE } from "../../api/record-cache.ts";
 import { useRead } from "../../api/use-api.ts";
 import { useServices } from "../../services-context.ts";
@@ -54,8 +55,15 @@ function Clock({ state }: { state: ClockState }): ReactNode {
   const scanner = useScanner(now);
   const openShift = openShiftAmong(state.recentShifts);
   useAskConsentOnce(state, openShift !== null && scanner.result !== null);
+
+  // A scan's result is at the top, which may have been scrolled away to reach the button.
+  const scroll = useRef<ScrollViewInstance>(null);
+  useEffect(() => {
+    if (!scanner.busy) scroll.current?.scrollTo({ y: 0 });
+  }, [scanner.busy]);
+
   return (
-    <Scroll refreshable>
+    <Scroll ref={scroll} refreshable>
       <ScanFeedback scanner={scanner} openShift={openShift} />
       <OutboxNotices isScanning={scanner.busy} />
       <InboxNotices />

@@ -16,6 +16,7 @@ export function InboxNotices(): ReactNode {
 
   const [edit] = inbox.unansweredEdits;
   const [shift] = inbox.shiftsNeedingExit;
+  const reply = inbox.replies.at(-1);
   return (
     <>
       {edit && (
@@ -34,6 +35,14 @@ export function InboxNotices(): ReactNode {
           href={`/shifts/${shift.id}/forgotten-exit`}
         />
       )}
+      {reply && (
+        <LinkBanner
+          tone="neutral"
+          icon="chatbubble"
+          title={t("inbox.replied")}
+          href={`/shifts/${reply.shiftId}`}
+        />
+      )}
       <RequestsNotice requests={inbox.requests} />
     </>
   );
@@ -42,13 +51,21 @@ export function InboxNotices(): ReactNode {
 function RequestsNotice({ requests }: { requests: CorrectionRequest[] }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const latest = requests.at(-1);
-  if (!latest) return null;
-
   const count = requests.filter(({ state }) => state === "pending").length;
-  const title =
-    latest.state === "rejected"
-      ? t("inbox.rejected", { day: format.day(dateToShow(latest)) })
-      : t("inbox.pending", { count });
-  return <LinkBanner tone="neutral" icon="paper-plane" title={title} href="/my-requests" />;
+  const rejected = requests.findLast(({ state }) => state === "rejected");
+  const link = { tone: "neutral", href: "/my-requests" } as const;
+  return (
+    <>
+      {rejected && (
+        <LinkBanner
+          {...link}
+          icon="close-circle"
+          title={t("inbox.rejected", { day: format.day(dateToShow(rejected)) })}
+        />
+      )}
+      {count > 0 && (
+        <LinkBanner {...link} icon="paper-plane" title={t("inbox.pending", { count })} />
+      )}
+    </>
+  );
 }

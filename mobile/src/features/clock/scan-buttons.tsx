@@ -14,7 +14,7 @@ import { RADIUS, SPACE, useColors } from "../../ui/theme.ts";
 import { Touchable } from "../../ui/touchable.tsx";
 import type { Scanner } from "./use-scanner.ts";
 
-const DIAMETER = 208;
+const DIAMETER = 196;
 // Any larger, and the words would not fit inside the circle.
 const MAX_TEXT_SCALE = 1.3;
 
@@ -82,8 +82,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     width: DIAMETER,
     height: DIAMETER,
-    padding: SPACE.m,
-    borderWidth: SPACE.m,
+    padding: SPACE.s,
+    borderWidth: SPACE.s,
     borderRadius: RADIUS.round,
   },
 });

@@ -13,6 +13,7 @@ const STATE_TONES = {
   approved: "accent",
   rejected: "harm",
   superseded: "neutral",
+  withdrawn: "neutral",
 } as const;
 
 interface Props {

@@ -19,7 +19,7 @@ interface Props {
   suggestion: Date;
   bounds: Bounds;
   error: string | undefined;
-  onChange: (value: Date | null, picked: Mode) => void;
+  onChange: (value: Date | null) => void;
 }
 
 export function TimeField({ label, value, suggestion, bounds, error, onChange }: Props): ReactNode {
@@ -41,7 +41,7 @@ export function TimeField({ label, value, suggestion, bounds, error, onChange }:
     setWasSkipped(!first);
     // A date alone is no time, so the field stays empty until one is picked.
     if (picked === "date" && !value) setDateOnly(first);
-    else onChange(first, picked);
+    else onChange(first);
   }
 
   return (
@@ -60,7 +60,7 @@ export function TimeField({ label, value, suggestion, bounds, error, onChange }:
           onPress={() => setMode("time")}
         />
       </Row>
-      {value && <WhichOfTwo value={value} onChange={(instant) => onChange(instant, "time")} />}
+      {value && <WhichOfTwo value={value} onChange={onChange} />}
       {mode && (
         <TimePicker
           {...pickerBounds(mode, bounds, zone)}

@@ -1,19 +1,12 @@
-import { instantsShowing, wallClock } from "@staff-clock/core/calendar";
 import { MAX_SHIFT_MS } from "@staff-clock/core/shift-times";
-import {
-  addMs,
-  earlierOf,
-  HOUR_MS,
-  MINUTE_MS,
-  minutesBetween,
-  msBetween,
-} from "@staff-clock/core/time";
+import { addMs, earlierOf, HOUR_MS, MINUTE_MS, minutesBetween } from "@staff-clock/core/time";
 import type { ReactNode } from "react";
 import { useController, type Control, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../ui/banner.tsx";
 import { useNow } from "../../ui/use-now.ts";
 import { useFormat, useMembership } from "../workplace/membership.ts";
+import { endFollowing } from "./picked-time.ts";
 import { TimeField } from "./time-field.tsx";
 import type { PickedTimes, TypedTimes } from "./times-schema.ts";
 
@@ -37,12 +30,12 @@ export function TimesFields({ control, only, suggestedEnd, mayLeaveOpen }: Props
   const end = useController({ control, name: "endAt" });
   const [startAt, endAt] = [start.field.value, end.field.value];
 
-  function changeStart(value: Date | null, picked: "date" | "time"): void {
-    // A new date moves the whole shift.
-    if (picked === "date" && !only && value && startAt && endAt) {
-      const movedMs = msBetween(wallClock(startAt, zone), wallClock(value, zone));
-      end.field.onChange(instantsShowing(addMs(wallClock(endAt, zone), movedMs), zone)[0] ?? null);
-    }
+  // A time that is not drawn cannot show its own error.
+  const startError = start.fieldState.error ?? (only && end.fieldState.error);
+  const endError = end.fieldState.error ?? (only && start.fieldState.error);
+
+  function changeStart(value: Date | null): void {
+    if (!only && value && endAt) end.field.onChange(endFollowing(value, endAt, zone));
     start.field.onChange(value);
   }
 
@@ -56,7 +49,7 @@ export function TimesFields({ control, only, suggestedEnd, mayLeaveOpen }: Props
           value={startAt}
           suggestion={endAt ? beforeEnd(USUAL_SHIFT_MS) : now}
           bounds={only ? { min: beforeEnd(MAX_SHIFT_MS), max: beforeEnd(0) } : { max: now }}
-          error={start.fieldState.error?.message}
+          error={startError?.message}
           onChange={changeStart}
         />
       )}
@@ -66,7 +59,7 @@ export function TimesFields({ control, only, suggestedEnd, mayLeaveOpen }: Props
           value={endAt}
           suggestion={suggestedEnd ?? afterStart(USUAL_SHIFT_MS)}
           bounds={{ min: startAt ?? undefined, max: afterStart(MAX_SHIFT_MS) }}
-          error={end.fieldState.error?.message}
+          error={endError?.message}
           onChange={(value) => end.field.onChange(value)}
         />
       )}

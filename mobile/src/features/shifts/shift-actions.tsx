@@ -36,6 +36,8 @@ function ManagerActions({ shift }: { shift: ShiftDetail }): ReactNode {
   const [problem, setProblem] = useState<Error | null>(null);
   const pending = shift.requests.find(({ state }) => state === "pending");
   const disputes = shift.changes.filter((change) => change.awaitsReply);
+  // Their cards lead to an edit that answers them, where a plain one would sweep them aside.
+  const hasOwnEditButton = pending !== undefined || disputes.length > 0;
   return (
     <>
       {pending && <RequestCard request={pending} onSettled={setProblem} />}
@@ -48,7 +50,7 @@ function ManagerActions({ shift }: { shift: ShiftDetail }): ReactNode {
           {!shift.endAt && !shift.claimedEndAt && (
             <Button grow label={t("corrections.close")} onPress={() => open("edit?close=yes")} />
           )}
-          {disputes.length === 0 && (
+          {!hasOwnEditButton && (
             <Button
               grow
               look="secondary"

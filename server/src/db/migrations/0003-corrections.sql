@@ -1,5 +1,5 @@
 create type request_kind as enum ('exit_claim', 'correction', 'missing_shift');
-create type request_state as enum ('pending', 'approved', 'rejected', 'superseded');
+create type request_state as enum ('pending', 'approved', 'rejected', 'superseded', 'withdrawn');
 
 create table correction_requests (
   id uuid primary key default gen_random_uuid(),
@@ -83,6 +83,7 @@ create table audit_entries (
 create index on audit_entries (shift_id);
 create index on audit_entries (change_id);
 create index on audit_entries (member_id) where awaits_answer;
+create index on audit_entries (member_id, created_at) where action = 'replied';
 create index on audit_entries (workplace_id)
   where employee_response = 'disputed' or actor_member = member_id;
 
