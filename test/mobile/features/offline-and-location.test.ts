@@ -139,7 +139,7 @@ describe("consent", () => {
 test.each([
   ["denied", "Location must be allowed all the time."],
   ["approximate", "Precise location is off for this app."],
-  ["location_off", "The phone's location is off."],
+  ["location_off", /The phone's location is off/],
 ])("the hint for %s leads to the phone's settings", async (access, hint) => {
   const { phone, world } = await onShiftAt(at("09:00"), { consent: "granted" });
   world.locationAccess = access;

@@ -1,4 +1,4 @@
-import { instantsShowing } from "@staff-clock/core/calendar";
+import { instantsShowing, wallClock } from "@staff-clock/core/calendar";
 import { addMs, DAY_MS, HOUR_MS, msBetween } from "@staff-clock/core/time";
 
 // Further from the expected time than this, a slip of the finger is likelier than a night shift.
