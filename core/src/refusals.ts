@@ -1,3 +1,5 @@
+import type { ZodType } from "zod";
+
 /** Every way the server says no. Codes are stable: installed apps translate them. */
 export const REFUSALS = {
   invalid_input: { status: 400, message: "The request is malformed." },
@@ -22,6 +24,10 @@ export const REFUSALS = {
   invite_malformed: { status: 400, message: "An invite code has 6 letters and digits." },
   invite_invalid: { status: 400, message: "This invite code is wrong, used or expired." },
   already_member: { status: 409, message: "You already belong to this workplace." },
+  former_member: { status: 409, message: "You worked here before. Ask to be rehired instead." },
+  last_manager: { status: 409, message: "Make someone else a manager first." },
+  not_active: { status: 409, message: "This person is not on the active staff." },
+  not_confirmed: { status: 400, message: "Type the word that confirms the deletion." },
 
   uid_invalid: { status: 400, message: "A tag's UID is 4 to 10 bytes in hex." },
   tag_unsuitable: { status: 400, message: "This tag has no steady UID. Use NTAG213 or NTAG215." },
@@ -77,4 +83,18 @@ export class Refusal extends Error {
 /** A schema's error message is a refusal code, so one rule serves the form and the server. */
 export function refusedAs(code: RefusalCode): { error: RefusalCode } {
   return { error: code };
+}
+
+export function codeInMessage(message = ""): RefusalCode {
+  return isRefusalCode(message) ? message : "invalid_input";
+}
+
+export function parseOrRefuse<Clean>(
+  schema: ZodType<Clean>,
+  typed: unknown,
+  details?: RefusalDetails,
+): Clean {
+  const result = schema.safeParse(typed);
+  if (result.success) return result.data;
+  throw new Refusal(codeInMessage(result.error.issues[0]?.message), details);
 }

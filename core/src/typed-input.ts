@@ -5,6 +5,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 6;
 /** Crockford's base 32: no I, L, O or U. */
 export const INVITE_SYMBOLS = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
+export const DELETION_WORDS = { en: "DELETE", he: "מחיקה" };
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_NAME_LENGTH = 80;
@@ -64,6 +65,11 @@ export const remarkSchema = z
   .max(MAX_REASON_LENGTH, refusedAs("reason_too_long"));
 
 export const reasonSchema = remarkSchema.min(MIN_REASON_LENGTH, refusedAs("reason_required"));
+
+export const deletionWordSchema = z
+  .string()
+  .overwrite((typed) => withoutBlanks(typed).toUpperCase())
+  .refine((word) => Object.values(DELETION_WORDS).includes(word), refusedAs("not_confirmed"));
 
 function isSteady(uid: string): boolean {
   if (UID_THAT_CHANGES_AT_EACH_READ.test(uid)) return false;

@@ -35,7 +35,7 @@ export async function seedDemoCafe(services: Services): Promise<void> {
   const workplace = await createWorkplace(atOpening, manager.userId, DEMO_CAFE);
   await registerTag(atOpening, workplace.id, DEMO_DOOR_TAG);
 
-  const [maya] = await listStaff(services, workplace.id);
+  const [maya] = await listStaff(services, { workplaceId: workplace.id });
 
   for (const employee of DEMO_STAFF) {
     const userId = await hire(atOpening, workplace.id, employee);

@@ -12,6 +12,7 @@ import { createInbox } from "./inbox.ts";
 import { addDevRoutes } from "./routes.ts";
 
 const SECRET = "for development only, and known to everyone";
+const OPERATOR = { name: "Demo operator", contact: "operator@example.com" };
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 const METHODS = ["GET", "POST", "PUT", "PATCH", "DELETE"];
 
@@ -27,7 +28,7 @@ async function start(): Promise<void> {
   const inbox = createInbox();
   const { mailer, push } = inbox;
   const services = await openServices({ databaseUrl, clock: systemClock, mailer, push }, SECRET);
-  const server = await buildServer(services, { level: "warn" });
+  const server = await buildServer(services, { log: { level: "warn" }, operator: OPERATOR });
   await server.register(cors, { origin: PREVIEW_ORIGIN, methods: METHODS });
   addDevRoutes(server, services, inbox);
 

@@ -2,12 +2,14 @@ import { addAccountRoutes } from "./account/routes.ts";
 import { addApprovalRoutes } from "./approvals/routes.ts";
 import { addAuthRoutes } from "./auth/routes.ts";
 import { addChangeRoutes } from "./changes/routes.ts";
-import { createHttpServer, type Server } from "./http/create-http-server.ts";
+import { createHttpServer, type HttpSettings, type Server } from "./http/create-http-server.ts";
 import { addHealthRoute } from "./http/health.ts";
-import type { LogSettings } from "./http/logging.ts";
+import { startMovedMailWorker } from "./members/moved-mail.ts";
 import { addMemberRoutes } from "./members/routes.ts";
 import { startPushWorkers } from "./notifications/push-worker.ts";
 import { addNotificationRoutes } from "./notifications/routes.ts";
+import type { Operator } from "./pages/page.ts";
+import { publicPages } from "./pages/routes.ts";
 import { addReportRoutes } from "./reports/routes.ts";
 import { addRequestRoutes } from "./requests/routes.ts";
 import { addScanRoutes } from "./scans/routes.ts";
@@ -17,9 +19,16 @@ import { addStreamRoute } from "./stream/routes.ts";
 import { addTagRoutes } from "./tags/routes.ts";
 import { addWorkplaceRoutes } from "./workplaces/routes.ts";
 
+interface ServerSettings extends HttpSettings {
+  operator: Operator;
+}
+
 /** Closing the server closes its services too. */
-export async function buildServer(services: Services, log: LogSettings): Promise<Server> {
-  const server = await createHttpServer(services, log);
+export async function buildServer(
+  services: Services,
+  { operator, ...http }: ServerSettings,
+): Promise<Server> {
+  const server = await createHttpServer(services, http);
   server.addHook("onClose", () => closeServices(services));
   services.jobs.on("error", (err) => server.log.error({ err }, "background work failed"));
 
@@ -37,7 +46,9 @@ export async function buildServer(services: Services, log: LogSettings): Promise
   addNotificationRoutes(server, services);
   addReportRoutes(server, services);
   await addStreamRoute(server, services);
+  await server.register(publicPages, { services, operator });
 
   await startPushWorkers(services, server.log);
+  await startMovedMailWorker(services);
   return server;
 }

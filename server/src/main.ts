@@ -1,12 +1,16 @@
 import { systemClock } from "@staff-clock/core/clock";
+import { SECOND_MS } from "@staff-clock/core/time";
+import closeWithGrace from "close-with-grace";
 import { createSmtpMailer } from "./auth/mailer.ts";
 import { buildServer } from "./build-server.ts";
 import { startChores } from "./chores.ts";
 import { migrate } from "./db/migrate.ts";
 import { createExpoPush } from "./notifications/expo-push.ts";
 import { openServices } from "./services.ts";
-import { readSettings } from "./settings.ts";
+import { operatorIn, readSettings } from "./settings.ts";
 import { blame, exitWithOneLine } from "./start-failure.ts";
+
+const SHUTDOWN_LIMIT_MS = 25 * SECOND_MS;
 
 await start().catch(exitWithOneLine);
 
@@ -21,7 +25,15 @@ async function start(): Promise<void> {
     push: createExpoPush(settings.EXPO_ACCESS_TOKEN),
   };
   const services = await openServices(adapters, settings.SESSION_SECRET);
-  const server = await buildServer(services, { level: "info" });
+  const server = await buildServer(services, {
+    log: { level: "info" },
+    trustProxy: settings.TRUST_PROXY,
+    operator: operatorIn(settings),
+  });
+  closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err }) => {
+    if (err) server.log.error({ err }, "stopping after an unexpected error");
+    await server.close();
+  });
   await startChores(services);
   await server
     .listen({ host: settings.HOST, port: settings.PORT })

@@ -1,3 +1,4 @@
+import { eventually } from "../support/eventually.ts";
 import { aServerProcess, runServer, workingSettings } from "../support/server-process.ts";
 
 test("the server migrates an empty database and signs someone in over SMTP", async () => {
@@ -29,4 +30,33 @@ test("a database that cannot be used stops the start with one line that names DA
 
   expect(await server.exitCode).toBe(1);
   expect(server.output()).toMatch(/^Cannot start: .*DATABASE_URL.*does not exist\)\n$/);
+});
+
+test("two processes start at once on one empty database, and share its sign-ins", async () => {
+  const { smtp, settings } = await workingSettings();
+  const [first, second] = await Promise.all([aServerProcess(settings), aServerProcess(settings)]);
+  const email = "maya@example.com";
+
+  await first.post("/auth/request-code", { email });
+  const reply = await second.post("/auth/verify-code", {
+    email,
+    code: smtp.mails[0].text.match(/\d{6}/)[0],
+  });
+
+  expect(reply.status).toBe(200);
+});
+
+test("on SIGTERM the server finishes the request in hand, then exits cleanly", async () => {
+  const { smtp, settings } = await workingSettings();
+  const server = await aServerProcess(settings);
+  const resume = smtp.stall();
+  const reply = server.post("/auth/request-code", { email: "maya@example.com" });
+  await eventually(() => expect(smtp.mails).toHaveLength(1));
+
+  server.child.kill("SIGTERM");
+  await eventually(() => expect(fetch(`${server.url}/health`)).rejects.toBeDefined());
+  resume();
+
+  expect((await reply).status).toBe(200);
+  expect(await server.exitCode).toBe(0);
 });

@@ -115,6 +115,8 @@ function asMember(cafe, user, memberId) {
     setConsent: (consent) => ok(user.put(`/members/${memberId}/location-consent`, { consent })),
     leaveArea: (shift, deviceTime = cafe.clock.now()) =>
       ok(user.post(`/shifts/${shift.id}/area-exit`, { deviceTime, sentAt: cafe.clock.now() })),
+    change: (member, change) => user.patch(`/members/${member.memberId}`, change),
+    remove: (member) => user.delete(`/members/${member.memberId}`),
     inbox: () => ok(user.get(`/members/${memberId}/inbox`)),
     month: (month = "2026-10") => ok(user.get(`/members/${memberId}/months/${month}`)),
   };

@@ -18,14 +18,18 @@ export async function aDatabaseUrl(template = process.env.TEMPLATE_DATABASE) {
 }
 
 /** The real server on real PostgreSQL, with a clock to move, and its mail and log to read. */
-export async function aServer({ clock = aClock(), secret = SECRET, ...parts } = {}) {
+export async function aServer({ clock = aClock(), secret = SECRET, trustProxy, ...parts } = {}) {
   const databaseUrl = parts.databaseUrl ?? (await (databaseOfThisFile ??= aDatabaseUrl()));
   const mails = [];
   const logLines = [];
   const mailer = { send: async (mail) => void mails.push(mail) };
   const push = aPushChannel();
   const services = await openServices({ databaseUrl, clock, mailer, push, ...parts }, secret);
-  const app = await buildServer(services, { stream: { write: (line) => logLines.push(line) } });
+  const app = await buildServer(services, {
+    log: { stream: { write: (line) => logLines.push(line) } },
+    operator: { name: "Clock & Co", contact: "privacy@example.com" },
+    trustProxy,
+  });
   const url = await app.listen({ host: "127.0.0.1", port: 0 });
   afterTest(async () => {
     app.server.closeAllConnections();

@@ -1,7 +1,9 @@
 import * as z from "zod";
-import type { Endpoint } from "./endpoint.ts";
+import { emptyReply, type Endpoint } from "./endpoint.ts";
 import { locationConsentSchema, memberSchema } from "./members.ts";
 import { workplaceSchema } from "./workplaces.ts";
+
+export const PRIVACY_PATH = "/privacy";
 
 const membershipSchema = memberSchema.extend({
   locationConsent: locationConsentSchema,
@@ -20,5 +22,10 @@ export const accountApi = {
       summary: "The caller's address and workplaces, oldest first",
       response: { 200: accountSchema },
     },
+  },
+  delete: {
+    method: "DELETE",
+    url: "/account",
+    schema: { summary: "Delete the login; its records stay", response: { 200: emptyReply } },
   },
 } satisfies Record<string, Endpoint>;

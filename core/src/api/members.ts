@@ -30,6 +30,13 @@ export type Invite = z.infer<typeof inviteSchema>;
 const staffMemberSchema = memberSchema.extend({ invite: inviteSchema.nullable() });
 export type StaffMember = z.infer<typeof staffMemberSchema>;
 
+const memberChangeSchema = z
+  .object({ displayName: nameSchema, role: memberSchema.shape.role })
+  .partial();
+export type MemberChange = z.infer<typeof memberChangeSchema>;
+
+const ABOUT_ONE_MEMBER = { params: idParams, response: { 200: staffMemberSchema } };
+
 export const membersApi = {
   list: {
     method: "GET",
@@ -43,11 +50,7 @@ export const membersApi = {
   get: {
     method: "GET",
     url: "/members/:id",
-    schema: {
-      summary: "One member of the staff",
-      params: idParams,
-      response: { 200: staffMemberSchema },
-    },
+    schema: { ...ABOUT_ONE_MEMBER, summary: "One member of the staff" },
   },
   invite: {
     method: "POST",
@@ -58,6 +61,26 @@ export const membersApi = {
       body: z.object({ id: newIdSchema, displayName: nameSchema }),
       response: { 200: staffMemberSchema.extend({ invite: inviteSchema }) },
     },
+  },
+  change: {
+    method: "PATCH",
+    url: "/members/:id",
+    schema: { ...ABOUT_ONE_MEMBER, summary: "Change a member", body: memberChangeSchema },
+  },
+  remove: {
+    method: "DELETE",
+    url: "/members/:id",
+    schema: { ...ABOUT_ONE_MEMBER, summary: "Take a member off the staff; their records stay" },
+  },
+  rehire: {
+    method: "POST",
+    url: "/members/:id/rehire",
+    schema: { ...ABOUT_ONE_MEMBER, summary: "Bring a removed member back" },
+  },
+  reinvite: {
+    method: "POST",
+    url: "/members/:id/invite",
+    schema: { ...ABOUT_ONE_MEMBER, summary: "Make a fresh invite code, ending the old one" },
   },
   acceptInvite: {
     method: "POST",

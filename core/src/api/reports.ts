@@ -77,6 +77,15 @@ export const reportsApi = {
     url: "/workplaces/:id/reports/:month",
     schema: { summary: "The monthly report", params: monthParams, response: { 200: reportSchema } },
   },
+  getMemberReport: {
+    method: "GET",
+    url: "/members/:id/reports/:month",
+    schema: {
+      summary: "The report of one person",
+      params: monthParams,
+      response: { 200: reportSchema },
+    },
+  },
   getMemberMonth: {
     method: "GET",
     url: "/members/:id/months/:month",

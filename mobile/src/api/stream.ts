@@ -17,6 +17,7 @@ interface Watch {
   workplaceId: string;
   token: string;
   onOpenShifts: (shifts: Shift[]) => void;
+  onDrop: () => void;
 }
 
 /** Keeps the workplace's stream connected until it is cancelled. */
@@ -45,6 +46,7 @@ export function watchWorkplace({ network, clock }: Device, watch: Watch): Cancel
   function reconnect(): void {
     disconnect();
     failures += 1;
+    if (failures === 1) watch.onDrop();
     setTimer(backoffMs(failures), connect);
   }
 

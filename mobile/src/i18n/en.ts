@@ -40,6 +40,11 @@ const refusals = {
   request_decided: "This request was already decided.",
   request_superseded: "This request was replaced or withdrawn.",
   already_answered: "This was already answered.",
+  former_member:
+    "You worked here before. Ask your manager to rehire you on the Staff screen; no code is needed.",
+  last_manager: "A workplace needs a manager. Make someone else a manager first.",
+  not_active: "This person isn't on the active staff.",
+  not_confirmed: "Type the word exactly as shown.",
 } satisfies Record<RefusalCode, string>;
 
 export const en = {
@@ -288,6 +293,9 @@ export const en = {
       "1 scan is still waiting to sync. It stays on this phone, and is sent when you next sign in here.",
     scansWaiting_other:
       "{{count}} scans are still waiting to sync. They stay on this phone, and are sent when you next sign in here.",
+    account: "Account",
+    privacy: "Privacy notice",
+    otherWorkplaces: "Other workplaces",
   },
   setUp: {
     title: "Three steps to get going",
@@ -430,5 +438,37 @@ export const en = {
     youLeft: "You left the area. Forgot to clock out?",
     noticedAt:
       "Your phone noticed at {{time}} that you had left the area. You may have left earlier.",
+  },
+  people: {
+    manage: "Manage",
+    notJoined: "Hasn't joined yet. See the invite code",
+    stillYours: "Your records are still in My shifts, and you're told of any change to them.",
+    action: {
+      promote: "Make a manager",
+      demote: "Make an employee",
+      reinvite: "New invite code",
+      remove: "Remove from staff",
+      rehire: "Rehire",
+    },
+    effect: {
+      promote: "{{name, isolated}} will see and edit everyone's hours, and manage the staff.",
+      demote: "{{name, isolated}} will see only their own hours.",
+      reinvite:
+        "Any earlier code stops working. Whoever enters the new one becomes {{name, isolated}}, with all their records.",
+      remove:
+        "{{name, isolated}} will no longer be able to clock in or out. Their records stay, and an open shift stays open for you to close.",
+      rehire: "{{name, isolated}} will be back on the staff, with all their records.",
+    },
+  },
+  deletion: {
+    title: "Delete account",
+    erased: "Your sign-in, e-mail address and notification settings are erased for good.",
+    kept: "Your shifts, with your name on them, stay with your employer for 7 years, as labour law requires. You won't be able to see them, so export any months that you want first. An open shift stays open.",
+    handOver: "You're the only manager of {{workplace, isolated}}. First choose who takes over.",
+    closes:
+      "No one else is active at {{workplace, isolated}}. Its tags and invites will stop working, and no one will be able to open its reports.",
+    exportFirst: "Export the reports first",
+    confirm: "To confirm, type {{word}}",
+    deleteNow: "Delete my account",
   },
 };

@@ -43,6 +43,7 @@ function Screens(): ReactNode {
         <Stack.Screen name="create-workplace" />
         <Stack.Screen name="join" />
         <Stack.Screen name="settings" />
+        <Stack.Screen name="delete-account" />
       </Stack.Protected>
     </Stack>
   );

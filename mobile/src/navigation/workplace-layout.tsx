@@ -13,6 +13,7 @@ const MANAGER_SCREENS = [
   "label-tag",
   "invite",
   "members/[id]/index",
+  "members/[id]/manage",
   "members/[id]/add-shift",
   "shifts/[id]/edit",
   "shifts/[id]/void",

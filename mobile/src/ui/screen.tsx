@@ -21,11 +21,13 @@ interface Props {
   subtitle?: string;
   /** A tab and a home offer Settings. An inner screen offers a way back. */
   place?: "tab" | "home" | "inner" | "alone";
+  /** At the far end of the header. */
+  action?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, place = "inner", footer, children }: Props): ReactNode {
+export function Screen({ place = "inner", footer, children, ...header }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const isInView = useIsFocused();
   const frame = {
@@ -36,7 +38,7 @@ export function Screen({ title, subtitle, place = "inner", footer, children }: P
   };
   return (
     <Column fill aria-hidden={!isInView} style={frame}>
-      <Header title={title} subtitle={subtitle} place={place} />
+      <Header {...header} place={place} />
       {/* On iOS the scroll view makes room for the keyboard by itself. */}
       <KeyboardAvoidingView
         enabled={Platform.OS === "android"}
@@ -54,7 +56,7 @@ export function Screen({ title, subtitle, place = "inner", footer, children }: P
   );
 }
 
-function Header({ title, subtitle, place }: Omit<Props, "children">): ReactNode {
+function Header({ title, subtitle, place, action }: Omit<Props, "children">): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
@@ -73,6 +75,7 @@ function Header({ title, subtitle, place }: Omit<Props, "children">): ReactNode 
           </Text>
         ) : null}
       </Column>
+      {action}
       {(place === "tab" || place === "home") && (
         <IconButton
           icon="settings-outline"
@@ -123,7 +126,7 @@ export function useGoBack(): () => void {
 
 const styles = StyleSheet.create({
   header: { minHeight: 64, paddingStart: SPACE.l, paddingEnd: SPACE.xs, paddingVertical: SPACE.s },
-  innerHeader: { paddingStart: SPACE.xs, paddingEnd: SPACE.l },
+  innerHeader: { paddingStart: SPACE.xs },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
   footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },

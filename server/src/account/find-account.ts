@@ -1,7 +1,7 @@
 import type { Account, Membership } from "@staff-clock/core/api/account";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Db } from "../db/database.ts";
-import { MEMBER_COLUMNS } from "../members/list-staff.ts";
+import { MEMBER_COLUMNS } from "../members/find-member.ts";
 import { WORKPLACE_COLUMNS } from "../workplaces/find-workplace.ts";
 
 export async function findAccount(db: Db, userId: string): Promise<Account> {

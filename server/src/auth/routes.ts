@@ -9,7 +9,7 @@ import { signOut } from "./sign-ins.ts";
 import { verifyCode } from "./verify-code.ts";
 
 // Room for 40 people on one café's Wi-Fi, with five goes each.
-const LIMIT_PER_IP_ADDRESS = { max: 200, timeWindow: 10 * MINUTE_MS };
+export const LIMIT_PER_IP_ADDRESS = { max: 200, timeWindow: 10 * MINUTE_MS };
 
 export function addAuthRoutes(server: Server, services: Services): void {
   server.route({

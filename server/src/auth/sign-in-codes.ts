@@ -6,7 +6,7 @@ import type { Tables } from "../db/tables.ts";
 export const CODE_LIFE_MINUTES = 10;
 export const CODE_LIFE_MS = CODE_LIFE_MINUTES * MINUTE_MS;
 /** A wrong try counts for a day, and may come at the very end of its code's life. */
-const CODE_COUNTS_FOR_MS = DAY_MS + CODE_LIFE_MS;
+export const CODE_COUNTS_FOR_MS = DAY_MS + CODE_LIFE_MS;
 
 export type SignInCode = Selectable<Tables["signInCodes"]>;
 

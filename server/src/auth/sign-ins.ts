@@ -4,7 +4,7 @@ import { DAY_MS, msBetween } from "@staff-clock/core/time";
 import type { Services } from "../services.ts";
 import type { Caller } from "./signer.ts";
 
-const LAPSES_AFTER_MS = 90 * DAY_MS;
+export const LAPSES_AFTER_MS = 90 * DAY_MS;
 // Noting every use would add a write to every request.
 const NOTE_USE_EVERY_MS = DAY_MS;
 

@@ -3,6 +3,7 @@ import { groupBy, uniqBy } from "es-toolkit";
 import { sql, type Expression, type SqlBool } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { Tables } from "../db/tables.ts";
+import { NAME_COLUMN } from "../members/find-member.ts";
 
 type Entry = Pick<Tables["auditEntries"], "field" | "oldValue" | "newValue">;
 
@@ -32,7 +33,7 @@ async function listChanges(db: Db, filter: Expression<SqlBool>): Promise<Change[
     .leftJoin("openDisputes", "openDisputes.changeId", "entry.changeId")
     .select(["entry.changeId as id", "action", "field", "oldValue", "newValue", "reason"])
     .select(["entry.shiftId", "startAt as shiftStart", "endAt as shiftEnd", "entry.createdAt"])
-    .select(["entry.memberId", "members.displayName", "actor.displayName as actorName"])
+    .select(["entry.memberId", NAME_COLUMN, "actor.distinctName as actorName"])
     .select(["awaitsAnswer", "employeeResponse", "employeeComment", "respondedAt"])
     .select(sql<boolean>`open_disputes.change_id is not null`.as("awaitsReply"))
     .where(filter)

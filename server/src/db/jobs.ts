@@ -6,7 +6,13 @@ const BATCH_SIZE = 10;
 // Delays are in seconds, and double each time: eight retries span about an hour.
 const RETRIES = { retryLimit: 8, retryDelay: 10, retryBackoff: true };
 
-export const QUEUES = { push: "push", pushReceipts: "push-receipts", longShifts: "long-shifts" };
+export const QUEUES = {
+  push: "push",
+  pushReceipts: "push-receipts",
+  longShifts: "long-shifts",
+  movedMail: "moved-mail",
+  purge: "purge",
+};
 
 export async function openJobs(databaseUrl: string): Promise<PgBoss> {
   const jobs = new PgBoss({

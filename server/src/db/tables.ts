@@ -33,6 +33,10 @@ export interface Tables {
     signInId: string;
     language: Language;
   };
+  pushTickets: {
+    id: string;
+    pushToken: string;
+  };
   workplaces: {
     id: Generated<string>;
     name: string;
@@ -47,6 +51,8 @@ export interface Tables {
     workplaceId: string;
     userId: string | null;
     displayName: string;
+    namesakeNumber: Generated<number>;
+    distinctName: Generated<string>;
     role: Member["role"];
     status: Member["status"];
     locationConsent: Generated<LocationConsent>;
@@ -70,6 +76,7 @@ export interface Tables {
     uid: string;
     label: string;
     active: Generated<boolean>;
+    retired: Generated<boolean>;
     createdAt: Date;
   };
   shifts: {

@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { authenticate } from "../auth/sign-ins.ts";
 import type { Caller } from "../auth/signer.ts";
 import type { Db } from "../db/database.ts";
+import { IS_MANAGER } from "../members/find-member.ts";
 import type { Services } from "../services.ts";
 
 /** For each kind of record that a route's `:id` can name: its workplace, and whose it is. */
@@ -16,8 +17,6 @@ const RECORDS = {
   request: sql`select id, workplace_id, by_member as owner_id from correction_requests`,
   change: sql`select change_id as id, workplace_id, member_id as owner_id from audit_entries`,
 };
-
-export const IS_MANAGER = sql<boolean>`(members.role = 'manager' and members.status = 'active')`;
 
 /** A manager is an active one of the record's workplace. An owner may have been removed. */
 type Standing = "manager" | "owner" | "activeOwner";

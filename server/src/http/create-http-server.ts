@@ -13,6 +13,7 @@ import type * as http from "node:http";
 import type { Services } from "../services.ts";
 import { enforceAccess } from "./access.ts";
 import { loggerOptions, type LogSettings } from "./logging.ts";
+import { serveOpenApi } from "./open-api.ts";
 import { replyToError } from "./reply-to-error.ts";
 
 export type Server = FastifyInstance<
@@ -23,14 +24,24 @@ export type Server = FastifyInstance<
   ZodTypeProvider
 >;
 
+export interface HttpSettings {
+  log: LogSettings;
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string[];
+}
+
 const MAX_BODY_BYTES = 16 * 1024;
 const MAX_REQUESTS_A_MINUTE = 600;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Fastify with what every route shares: validation, access, limits and the shape of a refusal. */
-export async function createHttpServer(services: Services, log: LogSettings): Promise<Server> {
+export async function createHttpServer(
+  services: Services,
+  { log, trustProxy }: HttpSettings,
+): Promise<Server> {
   const server = Fastify({
     logger: loggerOptions(log),
+    trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyToError,
@@ -43,6 +54,15 @@ export async function createHttpServer(services: Services, log: LogSettings): Pr
     throw new Refusal("not_found");
   });
 
+  // iOS would otherwise keep replies in a cache of its own, which outlives a sign-out.
+  server.addHook("onRequest", async (_, reply) => {
+    reply.header("cache-control", "no-store");
+  });
+  // A connection that is busy when closing begins would otherwise stay open for another minute.
+  server.addHook("preClose", async () => {
+    server.server.keepAliveTimeout = 1;
+  });
+
   await server.register(helmet);
   await server.register(websocket, { options: { maxPayload: MAX_BODY_BYTES } });
   enforceAccess(server, services);
@@ -52,5 +72,6 @@ export async function createHttpServer(services: Services, log: LogSettings): Pr
     keyGenerator: (request) => request.caller?.signInId ?? request.ip,
     errorResponseBuilder: () => new Refusal("too_many_requests"),
   });
+  await serveOpenApi(server);
   return server;
 }

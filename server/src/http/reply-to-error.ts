@@ -1,22 +1,26 @@
-import { isRefusalCode, Refusal, REFUSALS } from "@staff-clock/core/refusals";
+import { codeInMessage, Refusal, REFUSALS } from "@staff-clock/core/refusals";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 const SERVER_ERROR = 500;
 
-/** A refusal is a 4xx with `{ code, message }`. Anything else is logged, and tells the caller nothing. */
-export function replyToError(
+export function replyToError(error: FastifyError, _: FastifyRequest, reply: FastifyReply): void {
+  reply.send(describeError(error, reply));
+}
+
+/** Sets the reply's status. A refusal is a 4xx; anything else is logged, and gives nothing away. */
+export function describeError(
   error: FastifyError,
-  request: FastifyRequest,
   reply: FastifyReply,
-): void {
+): { code: string; message: string } {
   const refusal = refusalIn(error);
   if (!refusal) {
-    request.log.error({ err: error }, "request failed");
-    reply.code(SERVER_ERROR).send({ code: "server_error", message: "Try again in a moment." });
-    return;
+    reply.log.error({ err: error }, "request failed");
+    reply.code(SERVER_ERROR);
+    return { code: "server_error", message: "Try again in a moment." };
   }
   const { code, message, details } = refusal;
-  reply.code(REFUSALS[code].status).send({ code, message, ...details });
+  reply.code(REFUSALS[code].status);
+  return { code, message, ...details };
 }
 
 function refusalIn(error: FastifyError | Refusal): Refusal | null {
@@ -24,9 +28,8 @@ function refusalIn(error: FastifyError | Refusal): Refusal | null {
 
   const [issue] = error.validation ?? [];
   if (issue) {
-    const code = issue.message && isRefusalCode(issue.message) ? issue.message : "invalid_input";
     const field = issue.instancePath.split("/")[1];
-    return new Refusal(code, field ? { field } : {});
+    return new Refusal(codeInMessage(issue.message), field ? { field } : {});
   }
 
   const status = error.statusCode ?? SERVER_ERROR;

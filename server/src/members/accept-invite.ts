@@ -1,7 +1,11 @@
 import { Refusal } from "@staff-clock/core/refusals";
 import { addMs, HOUR_MS } from "@staff-clock/core/time";
+import { lockUser } from "../account/lock-user.ts";
 import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
+import { lockWorkplace } from "../workplaces/lock-workplace.ts";
+import { findMember } from "./find-member.ts";
+import { queueMovedMail } from "./moved-mail.ts";
 
 const MAX_WRONG_TRIES_AN_HOUR = 10;
 
@@ -11,20 +15,16 @@ interface InvitedMember {
 }
 
 export async function acceptInvite(
-  { db, clock }: Services,
+  services: Services,
   userId: string,
   code: string,
 ): Promise<InvitedMember> {
-  const now = clock.now();
-  const joined = await db.transaction().execute(async (transaction) => {
-    await checkTriesLeft(transaction, userId, now);
-    const earlier = await findOwnSpentInvite(transaction, userId, code);
-    if (earlier) return earlier;
-
-    const invited = await spendInvite(transaction, code, now);
-    if (invited) await join(transaction, userId, invited);
-    else
-      await transaction.insertInto("wrongInviteTries").values({ userId, triedAt: now }).execute();
+  const triedAt = services.clock.now();
+  const joined = await services.db.transaction().execute(async (db) => {
+    await lockUser(db, userId);
+    await checkTriesLeft(db, userId, triedAt);
+    const invited = await redeem({ ...services, db }, userId, code);
+    if (!invited) await db.insertInto("wrongInviteTries").values({ userId, triedAt }).execute();
     return invited;
   });
   // Refused outside the transaction, which would otherwise roll back the wrong try.
@@ -32,15 +32,8 @@ export async function acceptInvite(
   return joined;
 }
 
-async function checkTriesLeft(transaction: Db, userId: string, now: Date): Promise<void> {
-  // Racing tries wait here for their turn.
-  await transaction
-    .selectFrom("users")
-    .select("id")
-    .where("id", "=", userId)
-    .forNoKeyUpdate()
-    .execute();
-  const wrongTries = await transaction
+async function checkTriesLeft(db: Db, userId: string, now: Date): Promise<void> {
+  const wrongTries = await db
     .selectFrom("wrongInviteTries")
     .select("id")
     .where("userId", "=", userId)
@@ -49,45 +42,59 @@ async function checkTriesLeft(transaction: Db, userId: string, now: Date): Promi
   if (wrongTries.length >= MAX_WRONG_TRIES_AN_HOUR) throw new Refusal("too_many_tries");
 }
 
-/** A join that is repeated after a lost reply should not look like a wrong code. */
-function findOwnSpentInvite(
-  db: Db,
+async function redeem(
+  services: Services,
   userId: string,
   code: string,
-): Promise<InvitedMember | undefined> {
-  return db
+): Promise<InvitedMember | null> {
+  const { db, clock } = services;
+  const invited = await db
     .selectFrom("invites")
-    .innerJoin("members", "members.id", "invites.memberId")
-    .select(["invites.workplaceId", "memberId"])
-    .where((invite) => invite.and({ code, userId, status: "active" }))
-    .where("usedAt", "is not", null)
+    .select(["workplaceId", "memberId"])
+    .where("code", "=", code)
     .executeTakeFirst();
+  if (!invited) return null;
+
+  await lockWorkplace(db, invited.workplaceId);
+  const member = await findMember(db, invited.memberId);
+  const wasLive = await spend(db, code, clock.now());
+  // A join that is repeated after a lost reply should not look like a wrong code.
+  if (member.userId === userId && member.status === "active") return invited;
+  if (!wasLive) return null;
+
+  await join(db, userId, invited);
+  if (member.userId) await queueMovedMail(services, member.userId, member.workplaceId);
+  return invited;
 }
 
-function spendInvite(transaction: Db, code: string, now: Date): Promise<InvitedMember | undefined> {
-  return transaction
+async function spend(db: Db, code: string, now: Date): Promise<boolean> {
+  const { numUpdatedRows } = await db
     .updateTable("invites")
     .set({ usedAt: now })
     .where("code", "=", code)
     .where("usedAt", "is", null)
     .where("expiresAt", ">", now)
-    .returning(["workplaceId", "memberId"])
     .executeTakeFirst();
+  return numUpdatedRows > 0;
 }
 
-async function join(transaction: Db, userId: string, invited: InvitedMember): Promise<void> {
-  const otherMember = await transaction
+async function join(
+  db: Db,
+  userId: string,
+  { workplaceId, memberId }: InvitedMember,
+): Promise<void> {
+  const otherMember = await db
     .selectFrom("members")
-    .select("id")
-    .where("userId", "=", userId)
-    .where("workplaceId", "=", invited.workplaceId)
-    .where("id", "<>", invited.memberId)
+    .select("status")
+    .where((member) => member.and({ userId, workplaceId }))
     .executeTakeFirst();
-  if (otherMember) throw new Refusal("already_member", { field: "code" });
-
-  await transaction
+  if (otherMember) {
+    const code = otherMember.status === "removed" ? "former_member" : "already_member";
+    throw new Refusal(code, { field: "code" });
+  }
+  await db
     .updateTable("members")
-    .set({ userId, status: "active" })
-    .where("id", "=", invited.memberId)
+    .set({ userId, status: "active", locationConsent: "unasked" })
+    .where("id", "=", memberId)
     .execute();
 }

@@ -1,31 +1,22 @@
 import type { StaffMember } from "@staff-clock/core/api/members";
 import { Refusal } from "@staff-clock/core/refusals";
 import type { Services } from "../services.ts";
-
-export const MEMBER_COLUMNS = [
-  "members.id",
-  "members.displayName",
-  "members.role",
-  "members.status",
-] as const;
+import { MEMBER_COLUMNS } from "./find-member.ts";
 
 // Not left to the database, whose collation is the operator's choice.
 const NAME_ORDER = new Intl.Collator("he", { numeric: true });
 
-export function listStaff(services: Services, workplaceId: string): Promise<StaffMember[]> {
-  return listStaffBy(services, "members.workplaceId", workplaceId);
-}
+type Which = { id: string; workplaceId?: string } | { id?: string; workplaceId: string };
 
 export async function findStaffMember(services: Services, id: string): Promise<StaffMember> {
-  const [member] = await listStaffBy(services, "members.id", id);
+  const [member] = await listStaff(services, { id });
   if (!member) throw new Refusal("not_found");
   return member;
 }
 
-async function listStaffBy(
+export async function listStaff(
   { db, clock }: Services,
-  column: "members.id" | "members.workplaceId",
-  id: string,
+  { id, workplaceId }: Which,
 ): Promise<StaffMember[]> {
   const rows = await db
     .selectFrom("members")
@@ -36,7 +27,7 @@ async function listStaffBy(
         .on("expiresAt", ">", clock.now()),
     )
     .select([...MEMBER_COLUMNS, "code", "expiresAt"])
-    .where(column, "=", id)
+    .where((member) => member.and({ "members.id": id, "members.workplaceId": workplaceId }))
     .orderBy("createdAt")
     .execute();
 

@@ -6,13 +6,14 @@ import type { Services } from "../services.ts";
 import { acceptInvite } from "./accept-invite.ts";
 import { inviteEmployee } from "./invite-employee.ts";
 import { findStaffMember, listStaff } from "./list-staff.ts";
+import { changeMember, rehireMember, reinviteMember, removeMember } from "./manage-staff.ts";
 import { setLocationConsent } from "./set-location-consent.ts";
 
 export function addMemberRoutes(server: Server, services: Services): void {
   server.route({
     ...membersApi.list,
     config: { access: { record: "workplace", allow: ["manager"] } },
-    handler: ({ params }) => listStaff(services, params.id),
+    handler: ({ params }) => listStaff(services, { workplaceId: params.id }),
   });
   server.route({
     ...membersApi.get,
@@ -23,6 +24,26 @@ export function addMemberRoutes(server: Server, services: Services): void {
     ...membersApi.invite,
     config: { access: { record: "workplace", allow: ["manager"] } },
     handler: ({ params, body }) => inviteEmployee(services, params.id, body),
+  });
+  server.route({
+    ...membersApi.change,
+    config: { access: { record: "member", allow: ["manager"] } },
+    handler: ({ params, body }) => changeMember(services, params.id, body),
+  });
+  server.route({
+    ...membersApi.remove,
+    config: { access: { record: "member", allow: ["manager"] } },
+    handler: ({ params }) => removeMember(services, params.id),
+  });
+  server.route({
+    ...membersApi.rehire,
+    config: { access: { record: "member", allow: ["manager"] } },
+    handler: ({ params }) => rehireMember(services, params.id),
+  });
+  server.route({
+    ...membersApi.reinvite,
+    config: { access: { record: "member", allow: ["manager"] } },
+    handler: ({ params }) => reinviteMember(services, params.id),
   });
   server.route({
     ...membersApi.acceptInvite,

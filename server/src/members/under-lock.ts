@@ -2,6 +2,7 @@ import type { Shift } from "@staff-clock/core/api/shifts";
 import type { PgBoss } from "pg-boss";
 import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
+import { NAME_COLUMN } from "./find-member.ts";
 
 export type Owner = Pick<Shift, "workplaceId" | "memberId" | "displayName">;
 
@@ -21,7 +22,7 @@ export function underLock<Result>(
   return db.transaction().execute(async (transaction) => {
     const owner = await transaction
       .selectFrom("members")
-      .select(["workplaceId", "id as memberId", "displayName"])
+      .select(["workplaceId", "id as memberId", NAME_COLUMN])
       .where("id", "=", memberId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();

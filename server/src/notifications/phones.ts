@@ -1,6 +1,8 @@
 import type { Language } from "@staff-clock/core/language";
+import { sql } from "kysely";
 import type { Db } from "../db/database.ts";
-import { IS_MANAGER } from "../http/access.ts";
+import { IS_MANAGER } from "../members/find-member.ts";
+import type { PushTicket } from "./push-channel.ts";
 
 interface Phone {
   pushToken: string;
@@ -43,4 +45,25 @@ export function listPhones(
     .where("workplaceId", "=", workplaceId);
   if (whose === "employee") return phones.where("members.id", "=", memberId).execute();
   return phones.where(IS_MANAGER).where("members.id", "<>", memberId).execute();
+}
+
+/** Kept here and not in the job, so that a token leaves no trace once its phone is forgotten. */
+export async function keepTicket(db: Db, { id, to }: PushTicket): Promise<void> {
+  const ticket = db
+    .selectFrom("phones")
+    .select([sql.val(id).as("id"), "pushToken"])
+    .where("pushToken", "=", to);
+  await db.insertInto("pushTickets").columns(["id", "pushToken"]).expression(ticket).execute();
+}
+
+export function listTickets(db: Db, ids: string[]): Promise<PushTicket[]> {
+  return db
+    .selectFrom("pushTickets")
+    .select(["id", "pushToken as to"])
+    .where("id", "in", ids)
+    .execute();
+}
+
+export async function dropTickets(db: Db, ids: string[]): Promise<void> {
+  await db.deleteFrom("pushTickets").where("id", "in", ids).execute();
 }

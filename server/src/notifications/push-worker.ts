@@ -3,8 +3,8 @@ import { QUEUES, startWorker } from "../db/jobs.ts";
 import type { Services } from "../services.ts";
 import { composeMessages } from "./compose-messages.ts";
 import type { PushJob } from "./notify.ts";
-import { forgetPhone } from "./phones.ts";
-import type { PushFailure, PushTicket } from "./push-channel.ts";
+import { dropTickets, forgetPhone, keepTicket, listTickets } from "./phones.ts";
+import type { PushFailure } from "./push-channel.ts";
 
 const RECEIPTS_READY_AFTER_SECONDS = 15 * 60;
 
@@ -22,11 +22,19 @@ export async function startPushWorkers(
     const { tickets, failures } = await push.send(messages);
     await noteFailures(failures);
     if (tickets.length === 0) return;
-    await jobs.send(QUEUES.pushReceipts, { tickets }, { startAfter: RECEIPTS_READY_AFTER_SECONDS });
+    for (const ticket of tickets) await keepTicket(db, ticket);
+    const ticketIds = tickets.map(({ id }) => id);
+    await jobs.send(
+      QUEUES.pushReceipts,
+      { ticketIds },
+      { startAfter: RECEIPTS_READY_AFTER_SECONDS },
+    );
   }
 
-  async function checkReceipts({ tickets }: { tickets: PushTicket[] }): Promise<void> {
-    await noteFailures(await push.readReceipts(tickets));
+  async function checkReceipts({ ticketIds }: { ticketIds: string[] }): Promise<void> {
+    const tickets = await listTickets(db, ticketIds);
+    if (tickets.length > 0) await noteFailures(await push.readReceipts(tickets));
+    await dropTickets(db, ticketIds);
   }
 
   async function noteFailures(failures: PushFailure[]): Promise<void> {

@@ -6,7 +6,8 @@ import { minutesBetween } from "@staff-clock/core/time";
 import { groupBy, sumBy } from "es-toolkit";
 import { listOpenDisputes } from "../changes/find-changes.ts";
 import type { Db } from "../db/database.ts";
-import { byName, MEMBER_COLUMNS } from "../members/list-staff.ts";
+import { MEMBER_COLUMNS, findMember } from "../members/find-member.ts";
+import { byName } from "../members/list-staff.ts";
 import { listPendingRequests } from "../requests/find-requests.ts";
 import { listShiftsIn } from "../shifts/find-shifts.ts";
 import { findWorkplace } from "../workplaces/find-workplace.ts";
@@ -35,6 +36,14 @@ export async function buildReport(db: Db, workplaceId: string, month: string): P
   const minutes = sumBy(members, (member) => member.minutes);
   const warnings = warningsFor(period, { shifts, requests, disputes });
   return { month, workplaceName, timezone, members, minutes, warnings };
+}
+
+export async function buildMemberReport(db: Db, memberId: string, month: string): Promise<Report> {
+  const report = await buildReport(db, (await findMember(db, memberId)).workplaceId, month);
+  const isOwn = (each: { memberId: string }): boolean => each.memberId === memberId;
+  const members = report.members.filter(isOwn);
+  const minutes = sumBy(members, (member) => member.minutes);
+  return { ...report, members, minutes, warnings: report.warnings.filter(isOwn) };
 }
 
 function listMembers(db: Db, workplaceId: string): Promise<DatedMember[]> {

@@ -1,7 +1,7 @@
 import { reportsApi } from "@staff-clock/core/api/reports";
 import type { Server } from "../http/create-http-server.ts";
 import type { Services } from "../services.ts";
-import { buildReport } from "./build-report.ts";
+import { buildMemberReport, buildReport } from "./build-report.ts";
 import { findMemberMonth } from "./find-member-month.ts";
 
 export function addReportRoutes(server: Server, { db }: Services): void {
@@ -14,5 +14,10 @@ export function addReportRoutes(server: Server, { db }: Services): void {
     ...reportsApi.getMemberMonth,
     config: { access: { record: "member", allow: ["owner", "manager"] } },
     handler: ({ params }) => findMemberMonth(db, params.id, params.month),
+  });
+  server.route({
+    ...reportsApi.getMemberReport,
+    config: { access: { record: "member", allow: ["owner", "manager"] } },
+    handler: ({ params }) => buildMemberReport(db, params.id, params.month),
   });
 }

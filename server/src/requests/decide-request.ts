@@ -1,6 +1,6 @@
 import { dateToShow, type CorrectionRequest, type Decision } from "@staff-clock/core/api/requests";
 import type { Shift } from "@staff-clock/core/api/shifts";
-import { Refusal } from "@staff-clock/core/refusals";
+import { parseOrRefuse, Refusal } from "@staff-clock/core/refusals";
 import { reasonSchema } from "@staff-clock/core/typed-input";
 import { saveChange, saveEdit } from "../changes/save-change.ts";
 import type { Locked } from "../members/under-lock.ts";
@@ -22,9 +22,7 @@ export async function decideRequest(
 ): Promise<CorrectionRequest> {
   const request = await findPendingRequest(locked, id);
   const needsReason = !decision.approve || hasOtherTimes(request, decision);
-  if (needsReason && !reasonSchema.safeParse(decision.reason).success) {
-    throw new Refusal("reason_required", { field: "reason" });
-  }
+  if (needsReason) parseOrRefuse(reasonSchema, decision.reason, { field: "reason" });
 
   const signed = { ...decision, actorId, reason: decision.reason || null };
   await (decision.approve ? approve(locked, request, signed) : reject(locked, request, signed));

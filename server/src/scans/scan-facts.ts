@@ -4,6 +4,7 @@ import { DEBOUNCE_MS, type ScanFacts, type TimedScan } from "@staff-clock/core/s
 import { addMs } from "@staff-clock/core/time";
 import { sql } from "kysely";
 import type { Db } from "../db/database.ts";
+import { NAME_COLUMN } from "../members/find-member.ts";
 import type { Owner } from "../members/under-lock.ts";
 import { listRecentShifts } from "../shifts/find-shifts.ts";
 
@@ -33,9 +34,10 @@ export function lockScanner(
   return transaction
     .selectFrom("tags")
     .innerJoin("members", "members.workplaceId", "tags.workplaceId")
-    .select(["members.id as memberId", "members.workplaceId", "displayName", "status"])
+    .select(["members.id as memberId", "members.workplaceId", NAME_COLUMN, "status"])
     .select(["tags.id as tagId", "tags.active as tagActive"])
     .where("uid", "=", tagUid)
+    .where("retired", "=", sql.lit(false))
     .where("userId", "=", userId)
     .forNoKeyUpdate("members")
     .executeTakeFirst();

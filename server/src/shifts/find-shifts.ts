@@ -3,6 +3,7 @@ import type { Period } from "@staff-clock/core/calendar";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { Tables } from "../db/tables.ts";
+import { NAME_COLUMN } from "../members/find-member.ts";
 
 type Whose = { workplaceId: string } | { memberId: string };
 type ShiftQuery = SelectQueryBuilder<Tables, "shifts" | "members", Shift>;
@@ -75,6 +76,6 @@ function selectShifts(db: Db): ShiftQuery {
   return db
     .selectFrom("shifts")
     .innerJoin("members", "members.id", "shifts.memberId")
-    .select([...SHIFT_COLUMNS, "members.displayName"])
+    .select([...SHIFT_COLUMNS, NAME_COLUMN])
     .orderBy("startAt");
 }

@@ -2,7 +2,7 @@ import type { StreamMessage } from "@staff-clock/core/api/stream";
 import { oneAtATime } from "@staff-clock/core/one-at-a-time";
 import type { WebSocket } from "ws";
 import type { Db } from "../db/database.ts";
-import { IS_MANAGER } from "../http/access.ts";
+import { IS_MANAGER } from "../members/find-member.ts";
 import { listOpenShifts } from "../shifts/find-shifts.ts";
 
 const CLOSE_POLICY_VIOLATION = 1008;

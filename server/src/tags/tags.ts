@@ -22,7 +22,7 @@ export function registerTag(
   return db
     .insertInto("tags")
     .values({ workplaceId, uid, label, createdAt: clock.now() })
-    .onConflict((conflict) => conflict.column("uid").doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returning(TAG_COLUMNS)
     .executeTakeFirstOrThrow(() => new Refusal("tag_duplicate", { field: "uid" }));
 }

@@ -1,6 +1,7 @@
 import type { NewWorkplace, Workplace } from "@staff-clock/core/api/workplaces";
 import { Refusal } from "@staff-clock/core/refusals";
 import { listMemberships } from "../account/find-account.ts";
+import { lockUser } from "../account/lock-user.ts";
 import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
 import { WORKPLACE_COLUMNS } from "./find-workplace.ts";
@@ -12,6 +13,7 @@ export function createWorkplace(
 ): Promise<Workplace> {
   const createdAt = clock.now();
   return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
     const workplace = await transaction
       .insertInto("workplaces")
       .values({ id, name, lat, lng, createdAt })

@@ -13,7 +13,12 @@ async function aWatchingManager() {
   const lists = [];
   const onOpenShifts = (shifts) => lists.push(shifts);
   afterTest(
-    watchWorkplace(device, { workplaceId: cafe.id, token: cafe.manager.token, onOpenShifts }),
+    watchWorkplace(device, {
+      workplaceId: cafe.id,
+      token: cafe.manager.token,
+      onOpenShifts,
+      onDrop() {},
+    }),
   );
   await eventually(() => expect(lists).toHaveLength(1));
   return { cafe, phoneClock, lists };

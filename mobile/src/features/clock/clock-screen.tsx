@@ -14,7 +14,7 @@ import { useServices } from "../../services-context.ts";
 import { LinkBanner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
-import { Failure, Loading } from "../../ui/states.tsx";
+import { EmptyState, Failure, Loading } from "../../ui/states.tsx";
 import { useNow } from "../../ui/use-now.ts";
 import { ReminderHint } from "../location/reminder-hint.tsx";
 import { useAskConsentOnce } from "../location/use-ask-consent-once.ts";
@@ -30,7 +30,7 @@ import { useScanner } from "./use-scanner.ts";
 
 export function ClockScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, workplace } = useMembership();
+  const { id, status, workplace } = useMembership();
   const state = useClockState(id);
   // Read here too, so that My shifts has it offline even if it was never opened.
   useRead(reportsApi.getMemberMonth, { id, month: useThisMonth() }, KEPT_OFFLINE);
@@ -42,9 +42,10 @@ export function ClockScreen(): ReactNode {
   ) : (
     <Loading />
   );
+  const clock = state ? <Clock state={state} /> : unknown;
   return (
     <Screen title={t("clock.title")} subtitle={workplace.name} place="tab">
-      {state ? <Clock state={state} /> : unknown}
+      {status === "removed" ? <RemovedView /> : clock}
     </Screen>
   );
 }
@@ -80,6 +81,22 @@ function Clock({ state }: { state: ClockState }): ReactNode {
       {openShift && <AlreadyLeft shift={openShift} />}
       <HoursSoFar state={state} now={now} />
       {openShift && <ReminderHint consent={state.locationConsent} />}
+    </Scroll>
+  );
+}
+
+/** Someone who has left the staff still answers edits, and hears of their last scans. */
+function RemovedView(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Scroll refreshable>
+      <OutboxNotices isScanning={false} />
+      <InboxNotices />
+      <EmptyState
+        icon="archive-outline"
+        title={t("refusals.member_removed")}
+        hint={t("people.stillYours")}
+      />
     </Scroll>
   );
 }

@@ -23,7 +23,9 @@ export function LiveUpdates({ workplaceId }: { workplaceId: string }): null {
       // The list comes with every change in the workplace, so other screens may be stale too.
       void refresh();
     }
-    return watchWorkplace(device, { workplaceId, token, onOpenShifts });
+    // The server also hangs up on someone who is no longer a manager.
+    const onDrop = (): void => void refresh();
+    return watchWorkplace(device, { workplaceId, token, onOpenShifts, onDrop });
   }, [device, api, queryClient, refresh, workplaceId, token, inForeground, online]);
 
   return null;

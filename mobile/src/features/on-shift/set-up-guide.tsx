@@ -4,9 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useRead } from "../../api/use-api.ts";
 import { IconBadge } from "../../ui/icon.tsx";
-import { Column } from "../../ui/layout.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
-import { Text } from "../../ui/text.tsx";
+import { Section } from "../../ui/section.tsx";
 import { useMembership } from "../workplace/membership.ts";
 
 const STEPS = [
@@ -23,10 +22,7 @@ export function SetUpGuide(): ReactNode {
   if (!done || STEPS.every(({ step }) => done[step])) return null;
 
   return (
-    <Column gap="s">
-      <Text variant="heading" role="heading">
-        {t("setUp.title")}
-      </Text>
+    <Section title={t("setUp.title")}>
       {STEPS.map(({ step, icon, href }) => (
         <ListRow
           key={step}
@@ -38,6 +34,6 @@ export function SetUpGuide(): ReactNode {
           onPress={done[step] ? undefined : () => router.navigate(href)}
         />
       ))}
-    </Column>
+    </Section>
   );
 }

@@ -8,12 +8,13 @@ import { Announcement, Problem } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { buildWorkbook } from "./workbook/build-workbook.ts";
 
-/** Fetches the report afresh, so that the file is never made from an older copy on the phone. */
-export function ExportButton({
-  fetchReport,
-}: {
+interface Props {
   fetchReport: (api: Api) => Promise<Report>;
-}): ReactNode {
+  look?: "primary" | "secondary";
+}
+
+/** Fetches the report afresh, so that the file is never made from an older copy on the phone. */
+export function ExportButton({ fetchReport, look }: Props): ReactNode {
   const { t } = useTranslation();
   const { api, device, i18n } = useServices();
   const fetching = useMutation({ mutationFn: () => fetchReport(api) });
@@ -31,7 +32,13 @@ export function ExportButton({
     <>
       <Problem error={fetching.error} />
       {sharing.isError && <Announcement tone="harm" title={t("common.shareFailed")} />}
-      <Button icon="share-outline" label={t("report.export")} busy={busy} onPress={exportMonth} />
+      <Button
+        look={look}
+        icon="share-outline"
+        label={t("report.export")}
+        busy={busy}
+        onPress={exportMonth}
+      />
     </>
   );
 }

@@ -1,20 +1,23 @@
-import type { Membership } from "@staff-clock/core/api/account";
+import { PRIVACY_PATH } from "@staff-clock/core/api/account";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { languageOf } from "../../i18n/i18n.ts";
+import { useServices } from "../../services-context.ts";
 import { IconBadge } from "../../ui/icon.tsx";
-import { Card, Column } from "../../ui/layout.tsx";
+import { Card } from "../../ui/layout.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
+import { Section } from "../../ui/section.tsx";
 import { Text } from "../../ui/text.tsx";
-import { ConsentSetting } from "../location/consent-setting.tsx";
-import { isManager, useAccount, useChosenMembership } from "../workplace/membership.ts";
+import { useAccount, useChosenMembership } from "../workplace/membership.ts";
 import { LanguageChoice } from "./language-choice.tsx";
 import { SignOutButton } from "./sign-out-button.tsx";
+import { OtherWorkplaces, WorkplaceSettings } from "./workplace-settings.tsx";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const email = useAccount().data?.email ?? "";
   const membership = useChosenMembership();
   return (
     <Screen title={t("settings.title")}>
@@ -23,35 +26,34 @@ export function SettingsScreen(): ReactNode {
         <Card>
           <LanguageChoice />
         </Card>
-        <Card>
-          <Text>{t("settings.signedInAs", { email })}</Text>
-          <SignOutButton />
-        </Card>
+        {membership && <OtherWorkplaces membership={membership} />}
+        <AccountSettings />
       </Scroll>
     </Screen>
   );
 }
 
-function WorkplaceSettings({ membership }: { membership: Membership }): ReactNode {
-  const { t } = useTranslation();
+function AccountSettings(): ReactNode {
+  const { t, i18n } = useTranslation();
   const router = useRouter();
-  const { role, workplace } = membership;
+  const email = useAccount().data?.email ?? "";
+  const privacyUrl = `${useServices().device.network.serverUrl}${PRIVACY_PATH}?lang=${languageOf(i18n)}`;
   return (
-    <Column gap="s">
+    <Section title={t("settings.account")}>
+      <Card>
+        <Text>{t("settings.signedInAs", { email })}</Text>
+        <SignOutButton />
+      </Card>
       <ListRow
-        leading={<IconBadge name="storefront-outline" />}
-        title={workplace.name}
-        detail={`${t(`staff.role.${role}`)} · ${t("settings.radius", { metres: workplace.radiusM })}`}
+        leading={<IconBadge name="shield-checkmark-outline" />}
+        title={t("settings.privacy")}
+        onPress={() => void Linking.openURL(privacyUrl)}
       />
-      {isManager(membership) && (
-        <ListRow
-          leading={<IconBadge name="radio-outline" />}
-          title={t("tags.title")}
-          detail={t("settings.tagsHint")}
-          onPress={() => router.navigate("/tags")}
-        />
-      )}
-      {membership.status === "active" && <ConsentSetting memberId={membership.id} />}
-    </Column>
+      <ListRow
+        leading={<IconBadge name="trash-outline" tone="harm" />}
+        title={t("deletion.title")}
+        onPress={() => router.navigate("/delete-account")}
+      />
+    </Section>
   );
 }

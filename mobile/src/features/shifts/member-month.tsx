@@ -8,6 +8,7 @@ import { Figure } from "../../ui/figure.tsx";
 import { Card, Row } from "../../ui/layout.tsx";
 import { List } from "../../ui/list.tsx";
 import { EmptyState } from "../../ui/states.tsx";
+import { ExportButton } from "../report/export-button.tsx";
 import { MonthSwitcher, useShownMonth } from "../report/month-switcher.tsx";
 import { useMembership } from "../workplace/membership.ts";
 import { DayBars } from "./day-bars.tsx";
@@ -55,6 +56,7 @@ export function MemberMonth({ memberId, header }: Props): ReactNode {
 
 function Summary({ month }: { month: Month }): ReactNode {
   const { t } = useTranslation();
+  const params = { id: month.memberId, month: useShownMonth() };
   if (month.shifts.length === 0) return null;
   return (
     <Card>
@@ -63,6 +65,10 @@ function Summary({ month }: { month: Month }): ReactNode {
         <Figure label={t("report.daysWorked")} value={month.daysWorked} />
       </Row>
       <DayBars days={month.days} />
+      <ExportButton
+        look="secondary"
+        fetchReport={(api) => api.call(reportsApi.getMemberReport, { params })}
+      />
     </Card>
   );
 }

@@ -25,15 +25,18 @@ export function MyShiftsScreen(): ReactNode {
 function RequestButtons(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const isActive = useMembership().status === "active";
   return (
     <Row gap="s">
-      <Button
-        grow
-        look="secondary"
-        icon="add"
-        label={t("requests.kind.missing_shift")}
-        onPress={() => router.navigate("/missing-shift")}
-      />
+      {isActive && (
+        <Button
+          grow
+          look="secondary"
+          icon="add"
+          label={t("requests.kind.missing_shift")}
+          onPress={() => router.navigate("/missing-shift")}
+        />
+      )}
       <Button
         grow
         look="secondary"

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "../../ui/layout.tsx";
 import { Pill } from "../../ui/pill.tsx";
+import { Section } from "../../ui/section.tsx";
 import { Text } from "../../ui/text.tsx";
 import { TimelineStep } from "../../ui/timeline.tsx";
 import { ChangeSummary } from "../corrections/change-summary.tsx";
@@ -45,12 +46,9 @@ export function ShiftLog({
   ];
   steps.sort((first, second) => msBetween(second.at, first.at));
   return (
-    <Column gap="m">
-      <Text variant="heading" role="heading">
-        {t("log.title")}
-      </Text>
+    <Section title={t("log.title")}>
       <Column>{steps.map(({ step }) => step)}</Column>
-    </Column>
+    </Section>
   );
 }
 

@@ -4,21 +4,39 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useRead } from "../../api/use-api.ts";
+import { LinkBanner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Row } from "../../ui/layout.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { MemberMonth } from "../shifts/member-month.tsx";
 import { useMembership } from "../workplace/membership.ts";
-import { InviteCard } from "./invite-card.tsx";
 
 export function MemberScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { displayName = "", invite } = useRead(membersApi.get, { id }).data ?? {};
+  const { displayName = "", status } = useRead(membersApi.get, { id }).data ?? {};
+  const { t } = useTranslation();
+  const router = useRouter();
+  const manage = (
+    <Button
+      look="quiet"
+      label={t("people.manage")}
+      onPress={() => router.navigate(`/members/${id}/manage`)}
+    />
+  );
   return (
-    <Screen title={displayName} footer={<RecordButtons memberId={id} />}>
+    <Screen title={displayName} action={manage} footer={<RecordButtons memberId={id} />}>
       <MemberMonth
         memberId={id}
-        header={invite && <InviteCard name={displayName} invite={invite} />}
+        header={
+          status === "invited" && (
+            <LinkBanner
+              tone="neutral"
+              icon="key"
+              title={t("people.notJoined")}
+              href={`/members/${id}/manage`}
+            />
+          )
+        }
       />
     </Screen>
   );

@@ -30,13 +30,18 @@ export function StaffScreen(): ReactNode {
     <Screen title={t("staff.title")} subtitle={workplace.name} place="tab" footer={invite}>
       <List
         query={staff}
-        items={staff.data}
+        items={staff.data && removedLast(staff.data)}
         keyOf={(member) => member.id}
         renderItem={(member) => <StaffRow member={member} />}
         header={staff.data?.length === 1 && <Text color="neutral">{t("staff.onlyYou")}</Text>}
       />
     </Screen>
   );
+}
+
+function removedLast(staff: StaffMember[]): StaffMember[] {
+  const current = staff.filter(({ status }) => status !== "removed");
+  return [...current, ...staff.filter(({ status }) => status === "removed")];
 }
 
 function StaffRow({ member }: { member: StaffMember }): ReactNode {

@@ -33,6 +33,12 @@ create table phones (
 );
 create index on phones (sign_in_id);
 
+-- Pushes whose receipts have not been read yet.
+create table push_tickets (
+  id text primary key,
+  push_token text not null references phones on delete cascade
+);
+
 create table workplaces (
   id uuid primary key default gen_random_uuid(),
   name text not null check (char_length(name) between 1 and 80),
@@ -52,6 +58,10 @@ create table members (
   workplace_id uuid not null references workplaces,
   user_id uuid references users,
   display_name text not null check (char_length(display_name) between 1 and 80),
+  namesake_number integer not null default 1,
+  distinct_name text not null generated always as (
+    display_name || case when namesake_number > 1 then ' (' || namesake_number::text || ')' else '' end
+  ) stored,
   role member_role not null,
   status member_status not null,
   location_consent location_consent not null default 'unasked',
@@ -80,10 +90,13 @@ create index on wrong_invite_tries (user_id, tried_at);
 create table tags (
   id uuid primary key default gen_random_uuid(),
   workplace_id uuid not null references workplaces,
-  -- Unique across workplaces, because the tag is what picks a scan's workplace.
-  uid text not null unique check (uid ~ '^([0-9A-F]{2}){4,10}$'),
+  uid text not null check (uid ~ '^([0-9A-F]{2}){4,10}$'),
   label text not null check (char_length(label) between 1 and 80),
   active boolean not null default true,
+  -- Its workplace has closed, which frees the sticker for another.
+  retired boolean not null default false,
   created_at timestamptz not null
 );
 create index on tags (workplace_id);
+-- Across workplaces, because the tag is what picks a scan's workplace.
+create unique index on tags (uid) where not retired;

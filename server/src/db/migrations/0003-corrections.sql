@@ -38,8 +38,8 @@ create view request_details as
 select
   request.*,
   request.by_member as member_id,
-  members.display_name,
-  decider.display_name as decided_by_name,
+  members.distinct_name as display_name,
+  decider.distinct_name as decided_by_name,
   shifts.start_at as shift_start,
   shifts.end_at as shift_end,
   (select to_jsonb(scans) from scans where id = request.start_scan_id) as start_scan,

@@ -1,0 +1,1 @@
+export { ManageMemberScreen as default } from "../../../../features/staff/manage-member-screen.tsx";

@@ -1,0 +1,58 @@
+import { membersApi, type StaffMember } from "@staff-clock/core/api/members";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useRead } from "../../api/use-api.ts";
+import { Problem } from "../../ui/banner.tsx";
+import { Button } from "../../ui/button.tsx";
+import { Card } from "../../ui/layout.tsx";
+import { Screen, Scroll, useGoBack } from "../../ui/screen.tsx";
+import { QueryState } from "../../ui/states.tsx";
+import { TextField } from "../../ui/text-field.tsx";
+import { useForm } from "../../ui/use-form.ts";
+import { InviteCard } from "./invite-card.tsx";
+import { MemberActions } from "./member-actions.tsx";
+
+export function ManageMemberScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead(membersApi.get, { id });
+  const member = query.data;
+  return (
+    <Screen title={t("people.manage")} subtitle={member?.displayName}>
+      <Scroll>
+        <QueryState query={query} />
+        {member && (
+          <>
+            <DetailsForm member={member} />
+            {member.invite && <InviteCard name={member.displayName} invite={member.invite} />}
+            <MemberActions member={member} />
+          </>
+        )}
+      </Scroll>
+    </Screen>
+  );
+}
+
+function DetailsForm({ member: { id, displayName } }: { member: StaffMember }): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: membersApi.change.schema.body,
+    start: { displayName },
+    send: (api, body) => api.call(membersApi.change, { params: { id }, body }),
+    onDone: useGoBack(),
+    guarded: true,
+  });
+  return (
+    <Card>
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t("staff.name")}
+        autoCapitalize="words"
+      />
+      <Problem error={form.problem} />
+      <Button label={t("corrections.save")} busy={form.busy} onPress={form.submit} />
+    </Card>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Db } from "../db/database.ts";
+
+/** Changes to a staff take turns, so that two managers cannot each remove the other. */
+export async function lockWorkplace(transaction: Db, id: string): Promise<void> {
+  await transaction
+    .selectFrom("workplaces")
+    .select("id")
+    .where("id", "=", id)
+    .forNoKeyUpdate()
+    .execute();
+}
