@@ -51,11 +51,12 @@ export function decideScan(scan: TimedScan, facts: ScanFacts, now: Date): ScanDe
     // A late scan may have been made while it was still allowed.
     return isLate(scan.scannedAt, now) ? held(code) : { outcome: "refused", code };
   }
+  // Before the debounce, which must not judge by a time that may be wrong.
+  if (scan.clockMoved) return held("clock_moved");
 
   const openShift = openShiftAmong(facts.recentShifts);
   if (isDoubleTap(scan, facts)) return { outcome: "ignored", openShift };
   if (msBetween(scan.scannedAt, now) > MAX_SCAN_AGE_MS) return held("too_old");
-  if (scan.clockMoved) return held("clock_moved");
 
   const effect = effectOf(scan, openShift);
   if (effect.outcome === "clocked_in" && scan.intent === "out") return held("not_on_shift");

@@ -3,25 +3,39 @@ import { addMs, MINUTE_MS, msBetween } from "./time.ts";
 const LATE_AFTER_MS = MINUTE_MS;
 const CLOCK_DRIFT_ALLOWED_MS = 5 * MINUTE_MS;
 
-/** Two readings of the phone's clock: when it happened, and when this attempt was sent. */
 export interface PhoneTimes {
+  /** Two readings of the phone's clock: when it happened, and when this attempt was sent. */
   deviceTime: Date;
   sentAt: Date;
+  /** How far the server's clock was ahead of the phone's, as last seen before it happened. */
   serverAheadMs?: number;
 }
 
+export interface ScanTiming {
+  scannedAt: Date;
+  late: boolean;
+  clockMoved: boolean;
+}
+
 /** Only the difference of the phone's readings counts, so a wrong clock gains and loses nothing. */
-export function scanTime({ deviceTime, sentAt }: PhoneTimes, serverTime: Date): Date {
-  const age = Math.max(0, msBetween(deviceTime, sentAt));
-  return addMs(serverTime, -age);
+export function timeScan({ deviceTime, sentAt, serverAheadMs }: PhoneTimes, now: Date): ScanTiming {
+  const ageMs = msBetween(deviceTime, sentAt);
+  const byAge = addMs(now, -ageMs);
+  const asShownOnPhone = serverAheadMs === undefined ? byAge : addMs(deviceTime, serverAheadMs);
+
+  // If the two disagree, the clock was set while the scan waited, and its age means nothing.
+  const hasWaited = ageMs < 0 || ageMs > LATE_AFTER_MS;
+  const clockMoved =
+    hasWaited && Math.abs(msBetween(byAge, asShownOnPhone)) > CLOCK_DRIFT_ALLOWED_MS;
+
+  const scannedAt = between1970And(now, clockMoved ? asShownOnPhone : byAge);
+  return { scannedAt, clockMoved, late: isLate(scannedAt, now) };
 }
 
 export function isLate(scannedAt: Date, serverTime: Date): boolean {
   return msBetween(scannedAt, serverTime) > LATE_AFTER_MS;
 }
 
-/** A scan's time means nothing if the phone's clock was set between its two readings. */
-export function hasClockMoved({ sentAt, serverAheadMs }: PhoneTimes, serverTime: Date): boolean {
-  if (serverAheadMs === undefined) return false;
-  return Math.abs(msBetween(sentAt, serverTime) - serverAheadMs) > CLOCK_DRIFT_ALLOWED_MS;
+function between1970And(now: Date, instant: Date): Date {
+  return new Date(Math.max(0, Math.min(instant.getTime(), now.getTime())));
 }

@@ -5,11 +5,15 @@ import type { Services } from "./services.ts";
 export async function onAreaExit(services: Services, shiftId: string): Promise<void> {
   await services.load();
   await services.areaWatch.noteExit(shiftId);
-  await onPeriodicWake(services);
+  await catchUp(services);
 }
 
 export async function onPeriodicWake(services: Services): Promise<void> {
   await services.load();
-  await services.sync();
-  await services.areaWatch.matchFacts();
+  await catchUp(services);
+}
+
+async function catchUp({ sync, areaWatch }: Services): Promise<void> {
+  await sync();
+  await areaWatch.matchFacts();
 }

@@ -3,7 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { i18n as I18n } from "i18next";
 import * as z from "zod";
 import { createApi, type Api } from "./api/api.ts";
-import { createQueryClient, keepOnDisk } from "./api/record-cache.ts";
+import { createQueryClient, keepOnDisk, readAfresh } from "./api/record-cache.ts";
 import { createAreaWatch, type AreaWatch } from "./area-watch/area-watch.ts";
 import type { Device } from "./device/device.ts";
 import { createI18n } from "./i18n/i18n.ts";
@@ -65,7 +65,7 @@ export function createServices(device: Device): Services {
 
   async function refresh(): Promise<void> {
     if (!session.current()) return;
-    await Promise.allSettled([lastKnown.refresh(), queryClient.invalidateQueries()]);
+    await Promise.allSettled([lastKnown.refresh(), readAfresh(queryClient)]);
   }
 
   async function sync(): Promise<void> {

@@ -9,6 +9,8 @@ import { workplaceSchema } from "./workplaces.ts";
 export const intentSchema = z.enum(["in", "out"]);
 export type Intent = z.infer<typeof intentSchema>;
 
+const CENTURIES_MS = 1e13;
+
 const scanSchema = z.object({
   id: idSchema,
   tagUid: uidSchema,
@@ -16,7 +18,7 @@ const scanSchema = z.object({
   deviceTime: instantSchema,
   sentAt: instantSchema,
   /** How far the server's clock was ahead of the phone's, as last seen before the scan. */
-  serverAheadMs: z.number().optional(),
+  serverAheadMs: z.number().min(-CENTURIES_MS).max(CENTURIES_MS).optional(),
 });
 export type Scan = z.infer<typeof scanSchema>;
 

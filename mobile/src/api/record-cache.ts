@@ -22,6 +22,12 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: policy, mutations: policy } });
 }
 
+export async function readAfresh(queryClient: QueryClient): Promise<void> {
+  // A first read that is still on its way would be left to finish, with what may be older news.
+  await queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
+  await queryClient.invalidateQueries();
+}
+
 /** Restores the kept replies, and from then on saves them as they change. */
 export async function keepOnDisk(queryClient: QueryClient, storage: KeyValueStore): Promise<void> {
   const persister = createAsyncStoragePersister({

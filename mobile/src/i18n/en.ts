@@ -182,6 +182,7 @@ export const en = {
     hoursToday: "Hours today",
     hoursThisMonth: "Hours this month",
     held: "Sent to your manager to decide",
+    choose: "Choose what you're doing, then hold your phone to the tag.",
   },
   shifts: {
     mine: "My shifts",

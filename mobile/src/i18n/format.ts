@@ -1,6 +1,6 @@
 import { dateOf, timeOf, weekdayOf } from "@staff-clock/core/calendar";
 import { leftToRight } from "@staff-clock/core/language";
-import { formatHours, MINUTES_PER_HOUR } from "@staff-clock/core/time";
+import { formatHours, MINUTES_PER_HOUR, minutesBetween } from "@staff-clock/core/time";
 import type { TFunction } from "i18next";
 
 const UNKNOWN_TIME = "?";
@@ -9,6 +9,7 @@ const UNKNOWN_TIME = "?";
 export interface Format {
   time: (instant: Date) => string;
   range: (startAt: Date | null, endAt: Date | null) => string;
+  rangeAndLength: (startAt: Date, endAt: Date) => string;
   day: (instant: Date) => string;
   dayAndTime: (instant: Date) => string;
   shift: (startAt: Date, endAt: Date | null) => string;
@@ -55,6 +56,7 @@ export function createFormat(t: TFunction, zone: string): Format {
   return {
     time,
     range,
+    rangeAndLength: (from, to) => `${range(from, to)} · ${length(minutesBetween(from, to))}`,
     shift: (startAt, endAt) => `${day(startAt)}, ${range(startAt, endAt)}`,
     day,
     dayAndTime: (instant) => `${day(instant)}, ${time(instant)}`,

@@ -180,6 +180,7 @@ export const he: HebrewTexts = {
     hoursToday: "שעות היום",
     hoursThisMonth: "שעות החודש",
     held: "הסריקה הועברה להחלטת ההנהלה",
+    choose: "בוחרים מה לרשום, ואז מצמידים את הטלפון לתג.",
   },
   shifts: {
     mine: "המשמרות שלי",

@@ -2,7 +2,7 @@ import type { Shift } from "@staff-clock/core/api/shifts";
 import { shiftClosedBy, shiftOpenedBy } from "@staff-clock/core/scan-effects";
 import type { Compilable } from "kysely";
 import type { Locked } from "../members/under-lock.ts";
-import { shiftInsert, shiftUpdate } from "../shifts/shift-writes.ts";
+import { shiftInsert, shiftUpdate, stopWithNoEnd } from "../shifts/shift-writes.ts";
 import type { PlacedScan } from "./scan-facts.ts";
 
 export interface Effect {
@@ -17,7 +17,7 @@ export async function clockIn(
   forgotten: Shift | null,
 ): Promise<Effect> {
   const { db, now, owner } = locked;
-  if (forgotten) await db.executeQuery(shiftUpdate(db, { ...forgotten, status: "pending_exit" }));
+  if (forgotten) await stopWithNoEnd(db, forgotten);
 
   // The shift takes the scan's id, so that a phone can name a shift that it opened offline.
   const shift = shiftOpenedBy(scan, { ...owner, id: scan.id });

@@ -7,6 +7,7 @@ import { listPendingRequests } from "../requests/find-requests.ts";
 import { fileOnShift } from "../requests/make-request.ts";
 import { insertRequest, supersedeRequestOn } from "../requests/request-writes.ts";
 import { listShiftsIn } from "../shifts/find-shifts.ts";
+import { stopWithNoEnd } from "../shifts/shift-writes.ts";
 import type { ArrivedScan } from "./scan-facts.ts";
 
 const MISSING_SHIFT = { kind: "missing_shift", shiftId: null } as const;
@@ -25,25 +26,28 @@ export function holdScan(locked: Locked, { id, intent, scannedAt }: ArrivedScan)
 
 async function holdEnd(locked: Locked, end: HeldEnd): Promise<unknown> {
   const pending = await listPendingRequests(locked.db, locked.owner);
-  const heldStart = pending.findLast((request) => isWaitingFor(end, request));
-  if (heldStart) {
-    return locked.db
-      .updateTable("correctionRequests")
-      .set(end)
-      .where("id", "=", heldStart.id)
-      .execute();
-  }
-
   const shift = await findLastShiftBefore(locked, end.proposedEnd);
-  if (!shift || isEndedByScan(shift, pending))
-    return insertRequest(locked, { ...MISSING_SHIFT, ...end });
+  const heldStart = pending.findLast((request) => isWaitingFor(end, request));
+  if (heldStart) return completePair(locked, heldStart, end, shift);
+  if (shift && !isEndedByScan(shift, pending)) return proposeEnd(locked, shift, end);
+  return insertRequest(locked, { ...MISSING_SHIFT, ...end });
+}
 
-  const older = await supersedeRequestOn(locked, shift.id);
-  const keptStart = older?.proposedStart && {
-    proposedStart: older.proposedStart,
-    reason: older.reason,
-  };
-  return fileOnShift(locked, shift, { ...keptStart, ...end });
+async function completePair(
+  { db }: Locked,
+  heldStart: CorrectionRequest,
+  end: HeldEnd,
+  shift: Shift | undefined,
+): Promise<void> {
+  await db.updateTable("correctionRequests").set(end).where("id", "=", heldStart.id).execute();
+  // The employee has left. A shift that stayed open would be closed by a later shift's exit.
+  if (shift?.status === "open") await stopWithNoEnd(db, shift);
+}
+
+async function proposeEnd(locked: Locked, shift: Shift, end: HeldEnd): Promise<unknown> {
+  const { proposedStart, reason } = (await supersedeRequestOn(locked, shift.id)) ?? {};
+  const keepsStart = proposedStart && proposedStart < end.proposedEnd;
+  return fileOnShift(locked, shift, keepsStart ? { proposedStart, reason, ...end } : end);
 }
 
 function isWaitingFor(

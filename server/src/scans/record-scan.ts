@@ -1,7 +1,7 @@
 import type { Scan, ScanReply } from "@staff-clock/core/api/scans";
 import { Refusal } from "@staff-clock/core/refusals";
 import { decideScan, UNKNOWN_TAG, type ScanDecision } from "@staff-clock/core/scan-table";
-import { hasClockMoved, isLate, scanTime } from "@staff-clock/core/scan-time";
+import { timeScan } from "@staff-clock/core/scan-time";
 import type { PgBoss } from "pg-boss";
 import type { Db } from "../db/database.ts";
 import { writeTogether } from "../db/write-together.ts";
@@ -18,18 +18,8 @@ export async function recordScan(
   sent: Scan,
 ): Promise<ScanReply> {
   const serverTime = services.clock.now();
-  const scannedAt = scanTime(sent, serverTime);
-  const late = isLate(scannedAt, serverTime);
-  const clockMoved = hasClockMoved(sent, serverTime);
-
-  const verdict = await judgeOnce(services, {
-    ...sent,
-    userId,
-    serverTime,
-    scannedAt,
-    late,
-    clockMoved,
-  });
+  const scan = { ...sent, ...timeScan(sent, serverTime), userId, serverTime };
+  const verdict = await judgeOnce(services, scan);
   if (verdict.outcome === "refused") throw new Refusal(verdict.code);
   return verdict;
 }

@@ -1,6 +1,7 @@
 import type { Member } from "@staff-clock/core/api/members";
 import type { Scan } from "@staff-clock/core/api/scans";
 import { DEBOUNCE_MS, type ScanFacts, type TimedScan } from "@staff-clock/core/scan-table";
+import type { ScanTiming } from "@staff-clock/core/scan-time";
 import { addMs } from "@staff-clock/core/time";
 import { sql } from "kysely";
 import type { Db } from "../db/database.ts";
@@ -15,12 +16,9 @@ export interface Scanner extends Owner {
   tagActive: boolean;
 }
 
-export interface ArrivedScan extends Scan {
+export interface ArrivedScan extends Scan, ScanTiming {
   userId: string;
   serverTime: Date;
-  scannedAt: Date;
-  late: boolean;
-  clockMoved: boolean;
 }
 
 export type PlacedScan = ArrivedScan & Pick<Scanner, "memberId" | "tagId">;

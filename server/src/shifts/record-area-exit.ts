@@ -1,4 +1,4 @@
-import { scanTime, type PhoneTimes } from "@staff-clock/core/scan-time";
+import { timeScan, type PhoneTimes } from "@staff-clock/core/scan-time";
 import { findMember } from "../members/find-member.ts";
 import type { Locked } from "../members/under-lock.ts";
 import { notify } from "../notifications/notify.ts";
@@ -16,7 +16,7 @@ export async function recordAreaExit(
   const { locationConsent } = await findMember(db, owner.memberId);
   if (shift.status !== "open" || shift.leftAreaAt || locationConsent !== "granted") return;
 
-  const leftAreaAt = scanTime(exit, now);
+  const leftAreaAt = timeScan(exit, now).scannedAt;
   if (leftAreaAt < shift.startAt) return;
   await db.executeQuery(shiftUpdate(db, { ...shift, leftAreaAt }));
   await notify(locked, "left_area", { shiftId, at: leftAreaAt });

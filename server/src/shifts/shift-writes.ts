@@ -11,3 +11,7 @@ export function shiftUpdate(db: Db, shift: Shift): Compilable {
   const changeable = omit(shift, ["id", "workplaceId", "memberId", "displayName"]);
   return db.updateTable("shifts").set(changeable).where("id", "=", shift.id);
 }
+
+export async function stopWithNoEnd(db: Db, shift: Shift): Promise<void> {
+  await db.executeQuery(shiftUpdate(db, { ...shift, status: "pending_exit" }));
+}

@@ -1,9 +1,10 @@
 import { PATIENCE_MS } from "@staff-clock/mobile/outbox/outbox.ts";
-import { aCafe, aCafeWithShift, anEmployee } from "../../support/cafe.ts";
+import { aCafe, aCafeWithShift, anEmployee, aUid } from "../../support/cafe.ts";
 import { at } from "../../support/clock.ts";
 import { eventually } from "../../support/eventually.ts";
 import { aPhone } from "../../support/phone.tsx";
 import { control, labelled, openTab, press, see, seeNo, toggle } from "../../support/screen.ts";
+import { ok } from "../../support/server.ts";
 
 async function onShiftAt(now, options) {
   const { cafe, dana } = await aCafeWithShift();
@@ -76,6 +77,24 @@ test("the employee is told that a scan was held, and why", async () => {
   world.setOnline(true);
 
   expect(await see(/arrived more than 24 hours late/)).toBeOnTheScreen();
+});
+
+test("a tag that the phone does not know yet clocks in and out offline", async () => {
+  const { cafe, manager, dana } = await aCafeWithShift(at("12:00"));
+  const phone = await aPhone(cafe.server, dana);
+  await see("Off shift");
+  await phone.services.sync();
+  phone.world.setOnline(false);
+  const newTag = await ok(manager.post(`${cafe.path}/tags`, { uid: aUid(), label: "Kitchen" }));
+  await phone.scan(newTag);
+  await see("Saved, will sync");
+  await phone.takeOutAt(at("23:30"));
+  await phone.scan(newTag, "Leaving now");
+  await see(/Out, Mon 5 Oct, 23:30/);
+
+  phone.world.setOnline(true);
+
+  await eventually(async () => expect((await dana.month()).minutes).toBe(270));
 });
 
 describe("on a doubtful shift", () => {

@@ -218,3 +218,22 @@ test.each([3, -3])("a scan is held if the phone's clock then moves by %i hours",
 
   expect(await stored()).toMatchObject([{ kind: "held_scan", cause: "clock_moved" }]);
 });
+
+test("scans that wait through a reset of the clock are all held, at their true times", async () => {
+  const { cafe, phone, world } = await aSplitShift({ offlineFrom: "08:00" });
+  world.clockOffMs = -48 * HOUR_MS;
+
+  await phone.reconnectAt(at("23:00"));
+
+  expect((await cafe.approvals()).requests).toMatchObject([
+    { proposedStart: iso("08:00"), proposedEnd: iso("12:00") },
+    { proposedStart: iso("17:00"), proposedEnd: iso("22:00") },
+  ]);
+});
+
+test("a live scan counts, even just after the phone's clock was set", async () => {
+  const { phone, world } = await danasPhone();
+  world.clockOffMs = HOUR_MS;
+
+  expect((await phone.scanAt(at("08:00"), "in")).outcome).toBe("clocked_in");
+});

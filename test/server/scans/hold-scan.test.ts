@@ -104,3 +104,21 @@ test("a late scan of a tag that was switched off meanwhile is held", async () =>
 
   expect(body).toMatchObject({ outcome: "held", heldReason: "tag_switched_off" });
 });
+
+test("a held pair stops a shift that a manager opened, so that no later scan makes it 14 hours", async () => {
+  const { cafe, dana, sendOld } = await twoDaysOn();
+  const shift = await ok(cafe.manager.add(dana, at("08:00")));
+
+  await sendOld("in", "08:05");
+  await sendOld("out", "12:00");
+
+  expect((await cafe.shift(shift)).status).toBe("pending_exit");
+});
+
+test("a scan that claims to be centuries old is held like any other", async () => {
+  const { dana, pending } = await twoDaysOn();
+
+  await ok(dana.scan("in", { deviceTime: new Date("1970-01-01"), sentAt: new Date("2199-01-01") }));
+
+  expect(await pending()).toHaveLength(1);
+});

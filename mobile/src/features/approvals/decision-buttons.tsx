@@ -1,4 +1,8 @@
-import { requestsApi, type CorrectionRequest } from "@staff-clock/core/api/requests";
+import {
+  requestsApi,
+  timesIfApproved,
+  type CorrectionRequest,
+} from "@staff-clock/core/api/requests";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,13 +19,13 @@ interface Props {
 export function DecisionButtons({ request, onSettled }: Props): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { id, shiftId, proposedStart, proposedEnd } = request;
+  const { id } = request;
   const approval = useWrite((api) =>
     api.call(requestsApi.decide, { params: { id }, body: { approve: true } }),
   );
   const approve = (): void => void approval.mutateAsync().then(() => onSettled(null), onSettled);
   const adjust = (): void => router.navigate(`/requests/${id}/adjust`);
-  const isComplete = Boolean(shiftId ?? (proposedStart && proposedEnd));
+  const isComplete = canBeApprovedAsItIs(request);
   return (
     <>
       {isComplete && (
@@ -47,4 +51,10 @@ export function DecisionButtons({ request, onSettled }: Props): ReactNode {
       </Row>
     </>
   );
+}
+
+function canBeApprovedAsItIs(request: CorrectionRequest): boolean {
+  const { startAt, endAt } = timesIfApproved(request);
+  if (startAt && endAt) return startAt < endAt;
+  return request.shiftId !== null;
 }

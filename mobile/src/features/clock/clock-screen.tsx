@@ -55,7 +55,7 @@ function Clock({ state }: { state: ClockState }): ReactNode {
   const now = useNow(MINUTE_MS);
   const scanner = useScanner(now);
   const openShift = openShiftAmong(state.recentShifts);
-  useAskConsentOnce(state, openShift !== null && scanner.result !== null);
+  useAskConsentOnce(state, scanner.result);
 
   // A scan's result is at the top, which may have been scrolled away to reach the button.
   const scroll = useRef<ScrollViewInstance>(null);

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { isNotice, type Notice, type StoredScan } from "../../outbox/entries.ts";
 import { useServices } from "../../services-context.ts";
 import { Announcement } from "../../ui/banner.tsx";
-import { useFormat } from "../workplace/membership.ts";
-import { useOutboxEntries } from "./use-clock.ts";
+import { useFormat, useMembership } from "../workplace/membership.ts";
+import { useClockState, useIsUnknownTagWaiting, useOutboxEntries } from "./use-clock.ts";
 
 export function OutboxNotices({ isScanning }: { isScanning: boolean }): ReactNode {
   const entries = useOutboxEntries();
@@ -24,12 +24,13 @@ export function OutboxNotices({ isScanning }: { isScanning: boolean }): ReactNod
 function Waiting({ scans }: { scans: StoredScan[] }): ReactNode {
   const { t } = useTranslation();
   const describe = useDescribeScan();
-  const knownUids = useServices()
-    .outbox.predictStates()
-    .flatMap((state) => state.tagUids);
+  const format = useFormat();
+  const isUnknownTagWaiting = useIsUnknownTagWaiting();
+  const shift = useClockState(useMembership().id)?.recentShifts.at(-1);
+
   const lines = [scans.map(describe).join(" · ")];
-  if (scans.some((scan) => !knownUids.includes(scan.tagUid)))
-    lines.push(t("clock.unknownTagWaits"));
+  if (isUnknownTagWaiting) lines.push(t("clock.unknownTagWaits"));
+  else if (shift?.endAt) lines.push(format.rangeAndLength(shift.startAt, shift.endAt));
   return (
     <Announcement
       tone="attention"

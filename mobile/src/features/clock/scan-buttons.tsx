@@ -12,6 +12,7 @@ import { Card } from "../../ui/layout.tsx";
 import { Text } from "../../ui/text.tsx";
 import { RADIUS, SPACE, useColors } from "../../ui/theme.ts";
 import { Touchable } from "../../ui/touchable.tsx";
+import { useIsUnknownTagWaiting } from "./use-clock.ts";
 import type { Scanner } from "./use-scanner.ts";
 
 const DIAMETER = 196;
@@ -26,15 +27,17 @@ interface Props {
 
 export function ScanButtons({ openShift, now, scanner }: Props): ReactNode {
   const { t } = useTranslation();
-  if (!openShift) return <RoundButton intent="in" scanner={scanner} />;
-  if (!isDoubtful(openShift, now)) return <RoundButton intent="out" scanner={scanner} />;
+  const isStateUnknown = useIsUnknownTagWaiting() && !scanner.busy;
+  const isForgotten = openShift !== null && isDoubtful(openShift, now);
+  if (!isStateUnknown && !isForgotten)
+    return <RoundButton intent={openShift ? "out" : "in"} scanner={scanner} />;
 
-  const canStillEnd = msBetween(openShift.startAt, now) <= MAX_SHIFT_MS;
+  const canStillEnd = !openShift || msBetween(openShift.startAt, now) <= MAX_SHIFT_MS;
   const shared = { icon: "radio-outline", disabled: scanner.busy } as const;
   return (
     <Card>
       <Text variant="strong" color="attention">
-        {t("clock.doubtful")}
+        {isForgotten ? t("clock.doubtful") : t("clock.choose")}
       </Text>
       {canStillEnd && (
         <Button

@@ -1,5 +1,4 @@
 import type { Shift } from "@staff-clock/core/api/shifts";
-import { minutesBetween } from "@staff-clock/core/time";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -62,7 +61,7 @@ function ClockedOut({ shift: { id, startAt, endAt } }: { shift: Shift }): ReactN
       icon="log-out"
       action={{ label: t("corrections.notRight"), onPress }}
       title={t("clock.clockedOut", { time: format.time(endAt) })}
-      detail={`${format.range(startAt, endAt)} · ${format.length(minutesBetween(startAt, endAt))}`}
+      detail={format.rangeAndLength(startAt, endAt)}
     />
   );
 }

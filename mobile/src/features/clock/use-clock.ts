@@ -16,3 +16,13 @@ export function useOutboxEntries(): Entry[] {
   useStore(outbox.store);
   return outbox.entries();
 }
+
+/** Only the server can tell a newly registered tag from a bus card, so the state is in doubt. */
+export function useIsUnknownTagWaiting(): boolean {
+  const knownUids = useServices()
+    .outbox.predictStates()
+    .flatMap((state) => state.tagUids);
+  return useOutboxEntries().some(
+    (entry) => entry.kind === "scan" && !knownUids.includes(entry.tagUid),
+  );
+}

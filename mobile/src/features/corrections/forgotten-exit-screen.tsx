@@ -3,6 +3,7 @@ import { shiftsApi, type Shift } from "@staff-clock/core/api/shifts";
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useServices } from "../../services-context.ts";
 import { Text } from "../../ui/text.tsx";
 import { RecordScreen } from "../forms/record-screen.tsx";
 import { TimesForm } from "../forms/times-form.tsx";
@@ -11,8 +12,15 @@ import { useFormat } from "../workplace/membership.ts";
 
 export function ForgottenExitScreen(): ReactNode {
   const { t } = useTranslation();
+  const known = useServices()
+    .outbox.predictStates()
+    .flatMap((state) => state.recentShifts);
   return (
-    <RecordScreen title={t("corrections.forgottenExit")} read={shiftsApi.get}>
+    <RecordScreen<Shift>
+      offline={(id) => known.find((shift) => shift.id === id)}
+      title={t("corrections.forgottenExit")}
+      read={shiftsApi.get}
+    >
       {(shift) => <ExitClaim shift={shift} />}
     </RecordScreen>
   );

@@ -9,6 +9,8 @@ import { QueryState } from "../../ui/states.tsx";
 interface Props<Found> {
   title: string;
   read: Endpoint<{ id: string }, unknown, Found>;
+  /** What the phone already knows, for when the server cannot be reached. */
+  offline?: (id: string) => Found | undefined;
   children: (record: Found) => ReactNode;
 }
 
@@ -19,6 +21,7 @@ interface Props<Found> {
 export function RecordScreen<Found extends { displayName: string }>({
   title,
   read,
+  offline,
   children,
 }: Props<Found>): ReactNode {
   const { api } = useServices();
@@ -29,9 +32,10 @@ export function RecordScreen<Found extends { displayName: string }>({
     staleTime: "static",
     gcTime: 0,
   });
+  const record = query.isError ? offline?.(id) : query.data;
   return (
-    <Screen title={title} subtitle={query.data?.displayName}>
-      <Scroll>{query.data ? children(query.data) : <QueryState query={query} />}</Scroll>
+    <Screen title={title} subtitle={record?.displayName}>
+      <Scroll>{record ? children(record) : <QueryState query={query} />}</Scroll>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import type { ClockState } from "@staff-clock/core/api/scans";
 import { useRouter } from "expo-router";
 import { useEffect } from "react";
+import type { ScanResult } from "../../outbox/scan-tag.ts";
 import { useAnswerConsent } from "./use-consent.ts";
 
-export function useAskConsentOnce(state: ClockState, hasJustClockedIn: boolean): void {
+export function useAskConsentOnce(state: ClockState, lastScan: ScanResult | null): void {
   const router = useRouter();
   const { mutate: answer } = useAnswerConsent(state.memberId);
-  const isDue = hasJustClockedIn && state.locationConsent === "unasked";
+  const isDue = hasClockedIn(lastScan, state) && state.locationConsent === "unasked";
 
   useEffect(() => {
     if (!isDue) return;
@@ -14,4 +15,9 @@ export function useAskConsentOnce(state: ClockState, hasJustClockedIn: boolean):
     answer("declined");
     router.navigate("/location-consent");
   }, [isDue, answer, router]);
+}
+
+function hasClockedIn(scan: ScanResult | null, { recentShifts }: ClockState): boolean {
+  if (scan?.outcome === "saved") return recentShifts.some(({ id }) => id === scan.scanId);
+  return scan?.outcome === "clocked_in";
 }
