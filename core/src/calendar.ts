@@ -1,7 +1,8 @@
 // A month is written "2026-10", a date "2026-10-05" and a time "08:00", in the workplace's zone.
-import { DateTime } from "luxon";
 import { addMs, DAY_MS, isSameTime, MINUTE_MS } from "./time.ts";
 import { zoneOffset } from "./zone-offset.ts";
+
+export const WEEKDAYS = { monday: 1, thursday: 4, friday: 5, saturday: 6 } as const;
 
 /** From its first instant up to, and not including, `until`. */
 export interface Period {
@@ -20,6 +21,13 @@ export function instantsShowing(wall: Date, zone: string): Date[] {
   return [...new Set(offsets)]
     .map((offset) => addMs(wall, -offset * MINUTE_MS))
     .filter((instant) => isSameTime(wallClock(instant, zone), wall));
+}
+
+/** The first instant at which the clocks show this, or would have if they had not skipped it. */
+export function instantAt(date: string, time: string, zone: string): Date {
+  const wall = new Date(`${date}T${time}Z`);
+  const offsetBefore = zoneOffset(addMs(wall, -DAY_MS), zone);
+  return instantsShowing(wall, zone)[0] ?? addMs(wall, -offsetBefore * MINUTE_MS);
 }
 
 export function monthOf(instant: Date, zone: string): string {
@@ -48,18 +56,26 @@ export function addDays(date: string, days: number): string {
 }
 
 export function addMonths(month: string, months: number): string {
-  const first = DateTime.fromISO(month, { zone: "utc" }).plus({ months });
-  return monthOfDate(utcDateOf(first.toJSDate()));
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOfDate(utcDateOf(first));
 }
 
 export function periodOfMonth(month: string, zone: string): Period {
-  const start = DateTime.fromISO(month, { zone });
-  return { from: start.toJSDate(), until: start.plus({ months: 1 }).toJSDate() };
+  const startOf = (each: string): Date => instantAt(`${each}-01`, "00:00", zone);
+  return { from: startOf(month), until: startOf(addMonths(month, 1)) };
+}
+
+export function isWithin({ from, until }: Period, instant: Date): boolean {
+  return from.getTime() <= instant.getTime() && instant.getTime() < until.getTime();
 }
 
 export function datesOfMonth(month: string): string[] {
-  const length = DateTime.fromISO(month, { zone: "utc" }).endOf("month").day;
-  return Array.from({ length }, (_, days) => addDays(`${month}-01`, days));
+  const dates: string[] = [];
+  for (let date = `${month}-01`; monthOfDate(date) === month; date = addDays(date, 1)) {
+    dates.push(date);
+  }
+  return dates;
 }
 
 function utcDateOf(instant: Date): string {

@@ -19,6 +19,8 @@ export const REFUSALS = {
   name_too_long: { status: 400, message: "A name has at most 80 characters." },
   location_invalid: { status: 400, message: "This is not a point on the map." },
   month_invalid: { status: 400, message: "A month is written like 2026-10." },
+  setting_invalid: { status: 400, message: "This setting cannot have that value." },
+  payroll_number_too_long: { status: 400, message: "A payroll number has at most 20 characters." },
   time_invalid: { status: 400, message: "A time is written like 2026-10-05T08:00:00+03:00." },
 
   invite_malformed: { status: 400, message: "An invite code has 6 letters and digits." },

@@ -9,6 +9,7 @@ export const DELETION_WORDS = { en: "DELETE", he: "מחיקה" };
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_NAME_LENGTH = 80;
+const MAX_PAYROLL_NUMBER_LENGTH = 20;
 const MIN_REASON_LENGTH = 3;
 const MAX_REASON_LENGTH = 500;
 
@@ -57,6 +58,12 @@ export const nameSchema = z
   .overwrite(cleanText)
   .min(1, refusedAs("name_required"))
   .max(MAX_NAME_LENGTH, refusedAs("name_too_long"));
+
+/** Text, since it may start with zeros. Empty means none. */
+export const payrollNumberSchema = z
+  .string()
+  .overwrite(cleanText)
+  .max(MAX_PAYROLL_NUMBER_LENGTH, refusedAs("payroll_number_too_long"));
 
 /** A reason where none is required. */
 export const remarkSchema = z

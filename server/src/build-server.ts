@@ -10,6 +10,7 @@ import { startPushWorkers } from "./notifications/push-worker.ts";
 import { addNotificationRoutes } from "./notifications/routes.ts";
 import type { Operator } from "./pages/page.ts";
 import { publicPages } from "./pages/routes.ts";
+import { addPayRuleRoutes } from "./pay-rules/routes.ts";
 import { addReportRoutes } from "./reports/routes.ts";
 import { addRequestRoutes } from "./requests/routes.ts";
 import { addScanRoutes } from "./scans/routes.ts";
@@ -45,6 +46,7 @@ export async function buildServer(
   addApprovalRoutes(server, services);
   addNotificationRoutes(server, services);
   addReportRoutes(server, services);
+  addPayRuleRoutes(server, services);
   await addStreamRoute(server, services);
   await server.register(publicPages, { services, operator });
 

@@ -37,6 +37,7 @@ export async function aCafe({ server, user, name = "Café Nona" } = {}) {
     approvals: () => ok(user.get(`${path}/approvals`)),
     shift: (shift) => ok(user.get(`/shifts/${shift.id}`)),
     report: (month = "2026-10") => ok(user.get(`${path}/reports/${month}`)),
+    export: (month = "2026-10") => ok(user.post(`${path}/reports/${month}/exports`)),
   };
 }
 

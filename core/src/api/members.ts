@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { inviteCodeSchema, nameSchema } from "../typed-input.ts";
+import { inviteCodeSchema, nameSchema, payrollNumberSchema } from "../typed-input.ts";
 import {
   emptyReply,
   idParams,
@@ -12,6 +12,7 @@ import {
 export const memberSchema = z.object({
   id: idSchema,
   displayName: z.string(),
+  payrollNumber: z.string(),
   role: z.enum(["manager", "employee"]),
   status: z.enum(["invited", "active", "removed"]),
 });
@@ -31,7 +32,11 @@ const staffMemberSchema = memberSchema.extend({ invite: inviteSchema.nullable() 
 export type StaffMember = z.infer<typeof staffMemberSchema>;
 
 const memberChangeSchema = z
-  .object({ displayName: nameSchema, role: memberSchema.shape.role })
+  .object({
+    displayName: nameSchema,
+    payrollNumber: payrollNumberSchema,
+    role: memberSchema.shape.role,
+  })
   .partial();
 export type MemberChange = z.infer<typeof memberChangeSchema>;
 

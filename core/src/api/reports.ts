@@ -1,6 +1,24 @@
 import * as z from "zod";
+import { minutesByRateSchema } from "../rates.ts";
 import { idSchema, instantSchema, monthParams, monthSchema, type Endpoint } from "./endpoint.ts";
+import { payRulesSchema, restDaySchema } from "./pay-rules.ts";
 import { shiftSchema } from "./shifts.ts";
+
+const holidaySchema = z.enum([
+  "rosh_hashana",
+  "yom_kippur",
+  "sukkot",
+  "shemini_atzeret",
+  "pesach",
+  "pesach_seventh",
+  "independence_day",
+  "shavuot",
+]);
+export type Holiday = z.infer<typeof holidaySchema>;
+
+/** A limit of the law was passed. The hours still count. */
+const legalNoticeSchema = z.enum(["long_day", "short_rest", "weekly_overtime"]);
+export type LegalNotice = z.infer<typeof legalNoticeSchema>;
 
 /** What an accountant should know about a shift. */
 const shiftNoteSchema = z.enum([
@@ -22,18 +40,33 @@ const reportShiftSchema = z.object({
   minutes: z.int(),
   notes: z.array(shiftNoteSchema),
 });
-export type ReportShift = z.infer<typeof reportShiftSchema>;
+
+const daySchema = z.object({
+  date: z.string(),
+  holiday: holidaySchema.nullable(),
+  minutesByRate: minutesByRateSchema,
+  notices: z.array(legalNoticeSchema),
+});
+export type ReportDay = z.infer<typeof daySchema>;
 
 /** Totals count closed shifts only. */
 const memberTotalsSchema = z.object({
   memberId: idSchema,
   displayName: z.string(),
+  payrollNumber: z.string(),
+  restDay: restDaySchema,
   daysWorked: z.int(),
   minutes: z.int(),
+  minutesByRate: minutesByRateSchema,
+  noticeCount: z.int(),
 });
+export type MemberTotals = z.infer<typeof memberTotalsSchema>;
 
-const reportMemberSchema = memberTotalsSchema.extend({ shifts: z.array(reportShiftSchema) });
-export type ReportMember = z.infer<typeof reportMemberSchema>;
+const memberDetailsSchema = memberTotalsSchema.extend({
+  shifts: z.array(reportShiftSchema),
+  workDays: z.array(daySchema),
+});
+export type MemberDetails = z.infer<typeof memberDetailsSchema>;
 
 /** Hours that the totals leave out, or that may yet change. */
 const warningSchema = z.object({
@@ -52,20 +85,54 @@ const warningSchema = z.object({
 });
 export type Warning = z.infer<typeof warningSchema>;
 
-const reportSchema = z.object({
+/** How one person's month differs from an export. All zeros if only its details do. */
+const differenceSchema = memberTotalsSchema.pick({
+  memberId: true,
+  displayName: true,
+  daysWorked: true,
+  minutes: true,
+  minutesByRate: true,
+});
+export type Difference = z.infer<typeof differenceSchema>;
+
+const versionSchema = z.object({
+  number: z.int(),
+  authorName: z.string(),
+  createdAt: instantSchema,
+  /** From the version before it. */
+  differences: z.array(differenceSchema),
+});
+export type Version = z.infer<typeof versionSchema>;
+
+const monthTotalsSchema = z.object({
   month: monthSchema,
-  workplaceName: z.string(),
-  timezone: z.string(),
-  /** By name: each employee on the staff, and anyone else with a shift in the month. */
-  members: z.array(reportMemberSchema),
   minutes: z.int(),
+  minutesByRate: minutesByRateSchema,
   warnings: z.array(warningSchema),
+});
+
+const reportSchema = monthTotalsSchema.extend({
+  /** By name: each employee on the staff, and anyone else with a shift in the month. */
+  members: z.array(memberTotalsSchema),
+  lastExport: versionSchema.nullable(),
+  changesSinceExport: z.array(differenceSchema),
 });
 export type Report = z.infer<typeof reportSchema>;
 
+/** All that goes into the workbook. */
+const fullReportSchema = monthTotalsSchema.extend({
+  workplaceName: z.string(),
+  timezone: z.string(),
+  payRules: payRulesSchema,
+  members: z.array(memberDetailsSchema),
+  /** Null in one person's own copy. */
+  version: versionSchema.nullable(),
+});
+export type FullReport = z.infer<typeof fullReportSchema>;
+
 const memberMonthSchema = memberTotalsSchema.extend({
   /** Every date of the month, in order. */
-  days: z.array(z.object({ date: z.iso.date(), minutes: z.int() })),
+  days: z.array(daySchema),
   /** Of every status, newest first. */
   shifts: z.array(shiftSchema),
 });
@@ -77,13 +144,22 @@ export const reportsApi = {
     url: "/workplaces/:id/reports/:month",
     schema: { summary: "The monthly report", params: monthParams, response: { 200: reportSchema } },
   },
+  export: {
+    method: "POST",
+    url: "/workplaces/:id/reports/:month/exports",
+    schema: {
+      summary: "The whole month, recorded as a new version if it has changed",
+      params: monthParams,
+      response: { 200: fullReportSchema },
+    },
+  },
   getMemberReport: {
     method: "GET",
     url: "/members/:id/reports/:month",
     schema: {
-      summary: "The report of one person",
+      summary: "One person's own copy",
       params: monthParams,
-      response: { 200: reportSchema },
+      response: { 200: fullReportSchema },
     },
   },
   getMemberMonth: {

@@ -1,11 +1,14 @@
 import type { Change } from "@staff-clock/core/api/changes";
 import type { LocationConsent, Member } from "@staff-clock/core/api/members";
+import type { MemberPayRules } from "@staff-clock/core/api/pay-rules";
+import type { Difference } from "@staff-clock/core/api/reports";
 import type { CorrectionRequest } from "@staff-clock/core/api/requests";
 import type { Intent, ScanReply } from "@staff-clock/core/api/scans";
 import type { ShiftStatus, TimeSource } from "@staff-clock/core/api/shifts";
 import type { Language } from "@staff-clock/core/language";
 import type { RefusalCode } from "@staff-clock/core/refusals";
-import type { Generated } from "kysely";
+import type { Generated, JSONColumnType } from "kysely";
+import type { ExportedTotals } from "../reports/differences.ts";
 
 /** The tables of migrations/, with snake_case names written in camelCase. */
 export interface Tables {
@@ -53,6 +56,7 @@ export interface Tables {
     displayName: string;
     namesakeNumber: Generated<number>;
     distinctName: Generated<string>;
+    payrollNumber: Generated<string>;
     role: Member["role"];
     status: Member["status"];
     locationConsent: Generated<LocationConsent>;
@@ -145,6 +149,22 @@ export interface Tables {
     changeId: string;
     shiftId: string;
     workplaceId: string;
+  };
+  payRuleChanges: {
+    id: Generated<number>;
+    workplaceId: string;
+    memberId: string | null;
+    fromMonth: string;
+    settings: JSONColumnType<Partial<MemberPayRules>>;
+  };
+  reportExports: {
+    workplaceId: string;
+    month: string;
+    number: number;
+    authorName: string;
+    createdAt: Date;
+    totals: JSONColumnType<ExportedTotals[]>;
+    differences: JSONColumnType<Difference[]>;
   };
   scans: {
     id: string;

@@ -72,6 +72,12 @@ export function callerOf(request: FastifyRequest): Caller {
   return request.caller;
 }
 
+/** The id of the caller's own member, in the workplace of the record that the route names. */
+export function actorOf({ grant }: FastifyRequest): string {
+  if (!grant) throw new Refusal("not_allowed");
+  return grant.actorId;
+}
+
 function tokenOf({ headers }: FastifyRequest): string {
   const credentials = headers.authorization ?? headers["sec-websocket-protocol"] ?? "";
   return /^bearer[, ]+(\S+)$/i.exec(credentials)?.[1] ?? "";

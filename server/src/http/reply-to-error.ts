@@ -28,7 +28,10 @@ function refusalIn(error: FastifyError | Refusal): Refusal | null {
 
   const [issue] = error.validation ?? [];
   if (issue) {
-    const field = issue.instancePath.split("/")[1];
+    const { keys: unknownFields } = issue.params;
+    const field = Array.isArray(unknownFields)
+      ? unknownFields.join()
+      : issue.instancePath.split("/")[1];
     return new Refusal(codeInMessage(issue.message), field ? { field } : {});
   }
 

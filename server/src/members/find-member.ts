@@ -7,6 +7,7 @@ export const NAME_COLUMN = "members.distinctName as displayName";
 export const MEMBER_COLUMNS = [
   "members.id",
   NAME_COLUMN,
+  "members.payrollNumber",
   "members.role",
   "members.status",
 ] as const;

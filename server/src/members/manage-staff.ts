@@ -19,10 +19,10 @@ export function changeMember(
   change: MemberChange,
 ): Promise<StaffMember> {
   return manage(services, id, async (transaction, member) => {
-    const { displayName, role = member.role } = change;
+    const { displayName, payrollNumber, role = member.role } = change;
     if (role === "employee") await keepLastManager(transaction, member);
     if (role === "manager" && member.status !== "active") throw new Refusal("not_active");
-    await update(transaction, id, { role });
+    await update(transaction, id, { role, payrollNumber });
 
     if (!displayName || displayName === member.displayName) return;
     const namesakeNumber = await freeNamesakeNumber(transaction, { ...member, displayName });

@@ -1,77 +1,81 @@
 import type { Member } from "@staff-clock/core/api/members";
-import type { Report, ReportMember, ReportShift } from "@staff-clock/core/api/reports";
-import type { Shift } from "@staff-clock/core/api/shifts";
-import { periodOfMonth, type Period } from "@staff-clock/core/calendar";
-import { minutesBetween } from "@staff-clock/core/time";
-import { groupBy, sumBy } from "es-toolkit";
-import { listOpenDisputes } from "../changes/find-changes.ts";
+import type { FullReport, Report } from "@staff-clock/core/api/reports";
+import { minutesAtAllRates, sumByRate } from "@staff-clock/core/rates";
 import type { Db } from "../db/database.ts";
-import { MEMBER_COLUMNS, findMember } from "../members/find-member.ts";
+import { findMember } from "../members/find-member.ts";
 import { byName } from "../members/list-staff.ts";
-import { listPendingRequests } from "../requests/find-requests.ts";
-import { listShiftsIn } from "../shifts/find-shifts.ts";
-import { findWorkplace } from "../workplaces/find-workplace.ts";
-import { findLogMarks, notesOn, type LogMarks } from "./shift-notes.ts";
-import { isClosed, totalsOf, type ClosedShift } from "./totals.ts";
-import { warningsFor } from "./warnings.ts";
-
-type DatedMember = Member & { createdAt: Date };
+import type { Services } from "../services.ts";
+import { differencesBetween, totalsOf } from "./differences.ts";
+import { detailsOf } from "./member-details.ts";
+import { readMonth, shiftsOfMonth, type DatedMember, type MonthRecords } from "./read-month.ts";
+import { findLastVersion, recordVersion } from "./versions.ts";
 
 export async function buildReport(db: Db, workplaceId: string, month: string): Promise<Report> {
-  const { name: workplaceName, timezone } = await findWorkplace(db, workplaceId);
-  const period = periodOfMonth(month, timezone);
-  const [everyone, shifts, marks, requests, disputes] = await Promise.all([
-    listMembers(db, workplaceId),
-    listShiftsIn(db, period, { workplaceId }),
-    findLogMarks(db, workplaceId, period),
-    listPendingRequests(db, { workplaceId }),
-    listOpenDisputes(db, workplaceId),
+  const [records, lastExport] = await Promise.all([
+    readMonth(db, workplaceId, month),
+    findLastVersion(db, workplaceId, month),
   ]);
-
-  const shiftsByMember = groupBy(shifts, (shift) => shift.memberId);
-  const members = everyone
-    .filter((member) => member.id in shiftsByMember || isEmployeeDuring(period, member))
-    .toSorted(byName)
-    .map((member) => reportOn(member, shiftsByMember[member.id] ?? [], marks, timezone));
-  const minutes = sumBy(members, (member) => member.minutes);
-  const warnings = warningsFor(period, { shifts, requests, disputes });
-  return { month, workplaceName, timezone, members, minutes, warnings };
+  const report = reportOnStaff(records);
+  const changesSinceExport = lastExport
+    ? differencesBetween(lastExport.totals, totalsOf(report))
+    : [];
+  return { ...report, lastExport, changesSinceExport };
 }
 
-export async function buildMemberReport(db: Db, memberId: string, month: string): Promise<Report> {
-  const report = await buildReport(db, (await findMember(db, memberId)).workplaceId, month);
-  const isOwn = (each: { memberId: string }): boolean => each.memberId === memberId;
-  const members = report.members.filter(isOwn);
-  const minutes = sumBy(members, (member) => member.minutes);
-  return { ...report, members, minutes, warnings: report.warnings.filter(isOwn) };
+export async function exportReport(
+  { db, clock }: Services,
+  authorId: string,
+  month: string,
+): Promise<FullReport> {
+  const author = await findMember(db, authorId);
+  const records = await atOneMoment(db, (snapshot) =>
+    readMonth(snapshot, author.workplaceId, month),
+  );
+  const report = reportOnStaff(records);
+  return { ...report, version: await recordVersion(db, report, author, clock.now()) };
 }
 
-function listMembers(db: Db, workplaceId: string): Promise<DatedMember[]> {
-  return db
-    .selectFrom("members")
-    .select([...MEMBER_COLUMNS, "createdAt"])
-    .where("workplaceId", "=", workplaceId)
-    .orderBy("createdAt")
-    .execute();
+export async function buildMemberReport(
+  db: Db,
+  memberId: string,
+  month: string,
+): Promise<FullReport> {
+  const member = await findMember(db, memberId);
+  const records = await atOneMoment(db, (snapshot) =>
+    readMonth(snapshot, member.workplaceId, month, memberId),
+  );
+  return reportOn([member], records);
 }
 
-function isEmployeeDuring({ until }: Period, member: DatedMember): boolean {
-  return member.role === "employee" && member.status !== "removed" && member.createdAt < until;
+/** Or an approval between two queries could leave a shift out of both the totals and the warnings. */
+function atOneMoment<Result>(db: Db, read: (snapshot: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction().setIsolationLevel("repeatable read").execute(read);
 }
 
-function reportOn(
-  { id, displayName }: Member,
-  shifts: Shift[],
-  marks: LogMarks,
-  zone: string,
-): ReportMember {
-  const { daysWorked, minutes } = totalsOf(shifts, zone);
-  const rows = shifts.filter(isClosed).map((shift) => rowFor(shift, marks, zone));
-  return { memberId: id, displayName, daysWorked, minutes, shifts: rows };
+function reportOnStaff(records: MonthRecords): FullReport {
+  const listed = records.members.filter((member) => isListed(records, member));
+  return reportOn(listed.toSorted(byName), records);
 }
 
-function rowFor(shift: ClosedShift, marks: LogMarks, zone: string): ReportShift {
-  const { id, startAt, endAt } = shift;
-  const minutes = minutesBetween(startAt, endAt);
-  return { id, startAt, endAt, minutes, notes: notesOn(shift, marks, zone) };
+function isListed(records: MonthRecords, { id, role, status, createdAt }: DatedMember): boolean {
+  const wasEmployee =
+    role === "employee" && status !== "removed" && createdAt < records.period.until;
+  return wasEmployee || shiftsOfMonth(records, id).length > 0;
+}
+
+function reportOn(people: Member[], records: MonthRecords): FullReport {
+  const { month, workplace, warnings, rulesIn } = records;
+  const members = people.map((member) => detailsOf(records, member));
+  const minutesByRate = sumByRate(members);
+  return {
+    month,
+    workplaceName: workplace.name,
+    timezone: workplace.timezone,
+    payRules: rulesIn(month),
+    members,
+    minutes: minutesAtAllRates(minutesByRate),
+    minutesByRate,
+    warnings,
+    version: null,
+  };
 }

@@ -1,19 +1,38 @@
-import type { MemberMonth } from "@staff-clock/core/api/reports";
-import { datesOfMonth, periodOfMonth } from "@staff-clock/core/calendar";
+import type { MemberMonth, ReportDay } from "@staff-clock/core/api/reports";
+import { datesOfMonth } from "@staff-clock/core/calendar";
+import { sumByRate } from "@staff-clock/core/rates";
 import type { Db } from "../db/database.ts";
 import { findMember } from "../members/find-member.ts";
-import { listShiftsIn } from "../shifts/find-shifts.ts";
-import { totalsOf } from "./totals.ts";
+import { holidayOn } from "../pay-rates/holidays.ts";
+import type { RatedDay } from "../pay-rates/rate-shifts.ts";
+import { detailsOf, ratedDaysOf } from "./member-details.ts";
+import { readMonth, shiftsOfMonth } from "./read-month.ts";
 
 export async function findMemberMonth(
   db: Db,
   memberId: string,
   month: string,
 ): Promise<MemberMonth> {
-  const { displayName, timezone } = await findMember(db, memberId);
-  const shifts = await listShiftsIn(db, periodOfMonth(month, timezone), { memberId });
+  const member = await findMember(db, memberId);
+  const records = await readMonth(db, member.workplaceId, month, memberId);
+  const workDays = ratedDaysOf(records, memberId);
+  return {
+    ...detailsOf(records, member),
+    days: datesOfMonth(month).map((date) => calendarDay(date, workDays)),
+    shifts: shiftsOfMonth(records, memberId).toReversed(),
+  };
+}
 
-  const { daysWorked, minutes, minutesByDate } = totalsOf(shifts, timezone);
-  const days = datesOfMonth(month).map((date) => ({ date, minutes: minutesByDate.get(date) ?? 0 }));
-  return { memberId, displayName, daysWorked, minutes, days, shifts: shifts.toReversed() };
+/** A shift shows on the date on which it started, even if its work day began the day before. */
+function calendarDay(date: string, workDays: RatedDay[]): ReportDay {
+  const shifts = workDays.flatMap((day) => day.shifts).filter((shift) => shift.date === date);
+  const notices = workDays
+    .filter((day) => day.shifts[0]?.date === date)
+    .flatMap((day) => day.notices);
+  return {
+    date,
+    holiday: holidayOn(date),
+    minutesByRate: sumByRate(shifts),
+    notices: [...new Set(notices)],
+  };
 }

@@ -4,7 +4,7 @@ import type { Period } from "@staff-clock/core/calendar";
 import { zoneOffset } from "@staff-clock/core/zone-offset";
 import { sql } from "kysely";
 import type { Db } from "../db/database.ts";
-import type { ClosedShift } from "./totals.ts";
+import type { ClosedShift } from "../shifts/closed-shifts.ts";
 
 /** What the log adds to the notes, by shift. Most shifts have no entry. */
 export type LogMarks = Map<string, { disputed: boolean; selfApproved: boolean }>;

@@ -2,7 +2,7 @@ import type { Change } from "@staff-clock/core/api/changes";
 import type { Warning } from "@staff-clock/core/api/reports";
 import { dateToShow, type CorrectionRequest } from "@staff-clock/core/api/requests";
 import type { Shift } from "@staff-clock/core/api/shifts";
-import type { Period } from "@staff-clock/core/calendar";
+import { isWithin, type Period } from "@staff-clock/core/calendar";
 import { MAX_SHIFT_MS } from "@staff-clock/core/shift-times";
 import { addMs, msBetween } from "@staff-clock/core/time";
 
@@ -15,11 +15,8 @@ interface Unsettled {
 }
 
 /** A request or dispute that could move hours across a month's edge warns in both months. */
-export function warningsFor(
-  { from, until }: Period,
-  { shifts, requests, disputes }: Unsettled,
-): Warning[] {
-  const isInMonth = (at?: Date | null): boolean => Boolean(at && from <= at && at < until);
+export function warningsFor(period: Period, { shifts, requests, disputes }: Unsettled): Warning[] {
+  const isInMonth = (at?: Date | null): boolean => Boolean(at && isWithin(period, at));
   const warnings = [
     ...shifts.filter(isUnfinishedAndUnclaimed).map(shiftWarning),
     ...requests.filter((request) => possibleStarts(request).some(isInMonth)).map(requestWarning),

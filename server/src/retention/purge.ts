@@ -19,6 +19,7 @@ const OLD_RECORDS: Conditions = {
   scans: sql`server_time < retention_cutoff()
     and not exists (select from correction_requests where start_scan_id = scans.id)
     and not exists (select from correction_requests where end_scan_id = scans.id)`,
+  report_exports: sql`created_at < retention_cutoff()`,
   members: sql`status = 'removed' and user_id is null and created_at < retention_cutoff()
     and not exists (select from shifts where member_id = members.id)
     and not exists (select from correction_requests where by_member = members.id)

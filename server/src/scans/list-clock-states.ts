@@ -2,8 +2,8 @@ import type { Membership } from "@staff-clock/core/api/account";
 import type { ClockState, ClockStates } from "@staff-clock/core/api/scans";
 import { dateOf, monthOf, periodOfMonth } from "@staff-clock/core/calendar";
 import { listMemberships } from "../account/find-account.ts";
-import { totalsOf } from "../reports/totals.ts";
 import type { Services } from "../services.ts";
+import { minutesWorked } from "../shifts/closed-shifts.ts";
 import { listRecentShifts, listShiftsIn } from "../shifts/find-shifts.ts";
 import { listTags } from "../tags/tags.ts";
 import { readEarlierScans } from "./scan-facts.ts";
@@ -26,7 +26,7 @@ async function findState(services: Services, member: Membership): Promise<ClockS
   ]);
 
   const today = dateOf(now, timezone);
-  const { minutes, minutesByDate } = totalsOf(monthShifts, timezone);
+  const todaysShifts = monthShifts.filter(({ startAt }) => dateOf(startAt, timezone) === today);
   return {
     workplaceId,
     memberId: member.id,
@@ -37,7 +37,7 @@ async function findState(services: Services, member: Membership): Promise<ClockS
     lastClockedAt,
     recentShifts,
     today,
-    minutesToday: minutesByDate.get(today) ?? 0,
-    minutesThisMonth: minutes,
+    minutesToday: minutesWorked(todaysShifts),
+    minutesThisMonth: minutesWorked(monthShifts),
   };
 }

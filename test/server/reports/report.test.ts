@@ -1,3 +1,4 @@
+import { buildReport } from "@staff-clock/server/reports/build-report";
 import { aCafe, anEmployee } from "../../support/cafe.ts";
 import { at } from "../../support/clock.ts";
 
@@ -33,7 +34,7 @@ test("a shift across the autumn clock change counts elapsed time, with a note", 
   const cafe = await aCafe();
   await (await anEmployee(cafe)).work(at("20:00", "2026-10-24"), at("03:00", "2026-10-25"));
 
-  const [dana] = (await cafe.report()).members;
+  const [dana] = (await cafe.export()).members;
 
   expect(dana.shifts).toMatchObject([{ minutes: 480, notes: ["clock_change"] }]);
 });
@@ -62,4 +63,36 @@ test("a manager who clocks is in the report", async () => {
   await cafe.manager.work(at("08:00"), at("09:00"));
 
   expect((await cafe.report()).members).toMatchObject([{ displayName: "Maya", minutes: 60 }]);
+});
+
+test("a week's 42 hours are counted across the edge of the month", async () => {
+  const cafe = await aCafe();
+  const dana = await anEmployee(cafe);
+  for (const date of ["12-27", "12-28", "12-29", "12-30", "12-31"]) {
+    await dana.work(at("08:00", `2026-${date}`), at("16:00", `2026-${date}`));
+  }
+
+  await dana.work(at("08:00", "2027-01-01"), at("12:00", "2027-01-01"));
+
+  expect((await cafe.report("2027-01")).minutesByRate).toMatchObject({
+    regular: 120,
+    overtime125: 120,
+  });
+});
+
+test("a report takes the same number of queries for one person as for five", async () => {
+  const cafe = await aCafe();
+  async function queriesAfterHiring(count) {
+    for (let hired = 0; hired < count; hired += 1)
+      await (await anEmployee(cafe)).work(at("08:00"), at("16:00"));
+    const transformResult = jest.fn(async ({ result }) => result);
+    await buildReport(
+      cafe.db.withPlugin({ transformQuery: ({ node }) => node, transformResult }),
+      cafe.id,
+      "2026-10",
+    );
+    return transformResult.mock.calls.length;
+  }
+
+  expect([await queriesAfterHiring(1), await queriesAfterHiring(4)]).toEqual([8, 8]);
 });

@@ -5,7 +5,7 @@ import { ok } from "../../support/server.ts";
 const kindsIn = async (cafe, month) => (await cafe.report(month)).warnings.map(({ kind }) => kind);
 
 async function notesOn(cafe, shift) {
-  const rows = (await cafe.report()).members.flatMap((member) => member.shifts);
+  const rows = (await cafe.export()).members.flatMap((member) => member.shifts);
   return rows.find((row) => row.id === shift.id).notes;
 }
 

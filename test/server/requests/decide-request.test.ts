@@ -15,7 +15,7 @@ test("a forgotten exit, a new shift and an approved claim pay 7 + 7 hours", asyn
 
   await ok(cafe.manager.approve(await ok(dana.claim(forgotten, at("23:00")))));
 
-  expect((await cafe.report()).members[0].shifts).toMatchObject([
+  expect((await cafe.export()).members[0].shifts).toMatchObject([
     { minutes: 420 },
     { minutes: 420 },
   ]);

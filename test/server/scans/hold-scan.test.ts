@@ -53,7 +53,7 @@ test("an approved pair of held scans is marked as such, and as late", async () =
 
   await ok(cafe.manager.approve((await pending())[0]));
 
-  expect((await cafe.report()).members[0].shifts).toMatchObject([
+  expect((await cafe.export()).members[0].shifts).toMatchObject([
     { minutes: 240, notes: ["start_synced_late", "end_synced_late", "held_scan"] },
   ]);
 });

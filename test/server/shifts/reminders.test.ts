@@ -39,7 +39,7 @@ describe("an exit from the area", () => {
     await dana.leaveArea(shift, at("16:07"));
     await dana.clockOut(at("23:00"));
 
-    expect(JSON.stringify(await cafe.report())).not.toContain(iso("16:07"));
+    expect(JSON.stringify(await cafe.export())).not.toContain(iso("16:07"));
   });
 });
 

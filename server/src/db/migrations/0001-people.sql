@@ -62,6 +62,7 @@ create table members (
   distinct_name text not null generated always as (
     display_name || case when namesake_number > 1 then ' (' || namesake_number::text || ')' else '' end
   ) stored,
+  payroll_number text not null default '' check (char_length(payroll_number) <= 20),
   role member_role not null,
   status member_status not null,
   location_consent location_consent not null default 'unasked',
