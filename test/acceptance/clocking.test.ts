@@ -120,9 +120,10 @@ test("check 11: the export of 2 closed shifts and 1 open has 2 rows, their total
   const { rowsOf } = await readWorkbook(world.sharedFiles[0].bytes);
   expect(rowsOf("2026-10")).toMatchObject([{ Hours: 8 }, { Hours: 4.5 }]);
   expect(rowsOf("Totals")[0]).toMatchObject({ Employee: "Dana", "Days worked": 2, Hours: 12.5 });
-  expect(rowsOf("Warnings")[0]).toMatchObject({
-    Employee: "Dana",
-    Date: new Date("2026-10-07"),
-    Warning: "The shift is still open, and is not counted",
+  expect(rowsOf("Warnings and rules")).toContainEqual({
+    Topic: "Warning",
+    Name: "Dana",
+    Date: new Date("2026-10-07T08:00Z"),
+    Details: "The shift is still open, and is not counted",
   });
 });

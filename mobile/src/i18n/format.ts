@@ -25,7 +25,8 @@ export function createFormat(t: TFunction, zone: string): Format {
   const nameAt = (list: string, index: number): string => list.split(",")[index] ?? "";
   const time = (instant: Date | null): string => (instant ? timeOf(instant, zone) : UNKNOWN_TIME);
   const day = (instant: Date): string => date(dateOf(instant, zone));
-  const weekday = (index: number): string => nameAt(t("calendar.weekdays"), index);
+  const weekdays = t("calendar.weekdays");
+  const weekday = (index: number): string => nameAt(weekdays, index);
 
   function range(startAt: Date | null, endAt: Date | null): string {
     return leftToRight(`${time(startAt)}–${time(endAt)}`);

@@ -15,6 +15,12 @@ export const LIGHT = {
   harm: "#A8281E",
   harmSoft: "#FAE0DA",
   scrim: "#25211B99",
+  regular: "#2F7D5B",
+  overtime125: "#C98A12",
+  overtime150: "#A85418",
+  rest150: "#3F8CC4",
+  rest175: "#4B55B5",
+  rest200: "#7B3E9D",
 };
 
 export type Colors = typeof LIGHT;
@@ -34,6 +40,12 @@ export const DARK: Colors = {
   harm: "#F59A8F",
   harmSoft: "#47211C",
   scrim: "#000000B3",
+  regular: "#5DB88B",
+  overtime125: "#F2C55E",
+  overtime150: "#E88B4A",
+  rest150: "#74B9E8",
+  rest175: "#8D95F0",
+  rest200: "#C992E6",
 };
 
 /** Each tone has a colour for text and icons, and a soft one to put behind them. */

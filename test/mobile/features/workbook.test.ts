@@ -2,12 +2,13 @@ import { reportsApi } from "@staff-clock/core/api/reports";
 import { buildWorkbook } from "@staff-clock/mobile/features/report/workbook/build-workbook.ts";
 import { createI18n } from "@staff-clock/mobile/i18n/i18n.ts";
 import { createStore } from "zustand/vanilla";
-import { aCafe, anEmployee } from "../../support/cafe.ts";
+import { aCafe, aCafeWithShift, anEmployee } from "../../support/cafe.ts";
 import { at } from "../../support/clock.ts";
+import { ok } from "../../support/server.ts";
 import { readWorkbook } from "../../support/workbook.ts";
 
 async function exportOctober(cafe, language = "en") {
-  const report = reportsApi.get.schema.response[200].parse(await cafe.report());
+  const report = reportsApi.export.schema.response[200].parse(await cafe.export());
   const file = await buildWorkbook(
     report,
     createI18n(
@@ -91,4 +92,68 @@ test.each([
 
 test("the file is named for the workplace and the month", async () => {
   expect((await exportOctober(await aCafe())).name).toBe("Café Nona 2026-10.xlsx");
+});
+
+test("the totals sheet has the payroll number and the six rates", async () => {
+  const { cafe, manager, dana } = await aCafeWithShift(at("19:00"));
+  await ok(manager.change(dana, { payrollNumber: "007" }));
+
+  expect((await exportOctober(cafe)).rowsOf("Totals")[0]).toEqual({
+    Employee: "Dana",
+    "Days worked": 1,
+    Hours: 11,
+    "Payroll number": "007",
+    "Regular 100%": 8,
+    "Overtime 125%": 2,
+    "Overtime 150%": 1,
+    "Rest day 150%": 0,
+    "Rest day 175%": 0,
+    "Rest day 200%": 0,
+  });
+});
+
+test("a work day shows its weekday, its holiday and its legal notice", async () => {
+  const cafe = await aCafe();
+  await (await anEmployee(cafe)).work(at("05:00", "2026-10-03"), at("18:00", "2026-10-03"));
+
+  expect((await exportOctober(cafe)).rowsOf("Work days")).toMatchObject([
+    { Day: "Sat", Holiday: "Shemini Atzeret", "Rest day 150%": 8, Notes: "Work day over 12 h" },
+  ]);
+});
+
+test("the last sheet states the settings that were applied", async () => {
+  const cafe = await aCafe();
+  await ok(
+    cafe.manager.patch(`${cafe.path}/pay-rules`, { fromMonth: "2026-10", restStartsAt: "15:00" }),
+  );
+
+  const rows = (await exportOctober(cafe)).rowsOf("Warnings and rules");
+
+  expect(rows).toContainEqual({ Topic: "Weekly rest starts", Details: "Friday at 15:00" });
+});
+
+test("a corrected month's file is named as a new version, and lists the differences", async () => {
+  const { cafe, manager, shift } = await aCafeWithShift(at("16:00"));
+  await cafe.export();
+  await ok(manager.edit(shift, { endAt: at("17:30") }));
+
+  const { name, rowsOf } = await exportOctober(cafe);
+
+  expect(name).toBe("Café Nona 2026-10 v2.xlsx");
+  expect(rowsOf("Warnings and rules")).toContainEqual({
+    Topic: "Changed since version 1",
+    Name: "Dana",
+    Details: "Hours: \u200E+1.50\nOvertime 125%: \u200E+1.50",
+  });
+});
+
+test("an empty month is a valid file with all four sheets", async () => {
+  const { sheets } = await exportOctober(await aCafe());
+
+  expect(sheets.map(({ name }) => name)).toEqual([
+    "2026-10",
+    "Totals",
+    "Work days",
+    "Warnings and rules",
+  ]);
 });

@@ -18,7 +18,7 @@ async function danasPhone(options) {
   const stored = async () =>
     (await phone.device.outboxStore.readAll()).map((text) => JSON.parse(text));
   const minutesPaid = async () =>
-    (await cafe.report()).members[0].shifts.map(({ minutes }) => minutes);
+    (await cafe.export()).members[0].shifts.map(({ minutes }) => minutes);
   return { cafe, dana, phone, world: phone.world, stored, minutesPaid };
 }
 

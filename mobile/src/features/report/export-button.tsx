@@ -1,4 +1,4 @@
-import type { Report } from "@staff-clock/core/api/reports";
+import type { FullReport } from "@staff-clock/core/api/reports";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,17 +9,24 @@ import { Button } from "../../ui/button.tsx";
 import { buildWorkbook } from "./workbook/build-workbook.ts";
 
 interface Props {
-  fetchReport: (api: Api) => Promise<Report>;
+  fetchReport: (api: Api) => Promise<FullReport>;
   look?: "primary" | "secondary";
 }
 
 /** Fetches the report afresh, so that the file is never made from an older copy on the phone. */
 export function ExportButton({ fetchReport, look }: Props): ReactNode {
   const { t } = useTranslation();
-  const { api, device, i18n } = useServices();
-  const fetching = useMutation({ mutationFn: () => fetchReport(api) });
+  const { api, device, i18n, refresh } = useServices();
+  const fetching = useMutation({
+    mutationFn: () => fetchReport(api),
+    onSuccess: () => void refresh(),
+  });
   const sharing = useMutation({
-    mutationFn: (report: Report) => buildWorkbook(report, i18n).then(device.sharing.shareFile),
+    async mutationFn(report: FullReport) {
+      // Building holds the thread, so the label that says so is drawn first.
+      await new Promise(requestAnimationFrame);
+      await device.sharing.shareFile(await buildWorkbook(report, i18n));
+    },
   });
 
   function exportMonth(): void {
@@ -27,6 +34,7 @@ export function ExportButton({ fetchReport, look }: Props): ReactNode {
     fetching.mutate(undefined, { onSuccess: (report) => sharing.mutate(report) });
   }
 
+  const step = fetching.isPending ? t("report.fetching") : t("report.building");
   const busy = fetching.isPending || sharing.isPending;
   return (
     <>
@@ -35,7 +43,7 @@ export function ExportButton({ fetchReport, look }: Props): ReactNode {
       <Button
         look={look}
         icon="share-outline"
-        label={t("report.export")}
+        label={busy ? step : t("report.export")}
         busy={busy}
         onPress={exportMonth}
       />

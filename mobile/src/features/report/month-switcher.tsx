@@ -17,7 +17,7 @@ export function useShownMonth(): string {
   return monthSchema.safeParse(month).data ?? thisMonth;
 }
 
-export function MonthSwitcher(): ReactNode {
+export function MonthSwitcher({ monthsAhead = 0 }: { monthsAhead?: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const router = useRouter();
@@ -39,7 +39,7 @@ export function MonthSwitcher(): ReactNode {
       <IconButton
         icon="chevron-forward"
         label={t("calendar.nextMonth")}
-        disabled={month >= thisMonth}
+        disabled={month >= addMonths(thisMonth, monthsAhead)}
         onPress={() => step(1)}
       />
     </Row>

@@ -1,52 +1,58 @@
-import type { Report, Warning } from "@staff-clock/core/api/reports";
+import type { Report } from "@staff-clock/core/api/reports";
 import { formatHours } from "@staff-clock/core/time";
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../ui/banner.tsx";
 import { Figure } from "../../ui/figure.tsx";
-import { Card, Column, Row } from "../../ui/layout.tsx";
-import { ListRow } from "../../ui/list-row.tsx";
-import { Pill } from "../../ui/pill.tsx";
-import { useFormat } from "../workplace/membership.ts";
+import { Card, Row } from "../../ui/layout.tsx";
+import { useFormat, useThisMonth } from "../workplace/membership.ts";
+import { RateTotals } from "./rate-totals.tsx";
 
-export function ReportSummary({ report }: { report: Report }): ReactNode {
+interface Props {
+  report: Report;
+}
+
+export function Readiness({ report: { month, warnings } }: Props): ReactNode {
   const { t } = useTranslation();
-  const { members, warnings } = report;
-  if (members.length === 0) return null;
+  const isOver = month < useThisMonth();
+  if (warnings.length > 0) {
+    const title = t("report.warnings", { count: warnings.length });
+    return <Banner tone="attention" icon="warning" title={title} detail={t("report.notCounted")} />;
+  }
+  if (isOver) return <Banner tone="accent" icon="checkmark-circle" title={t("report.ready")} />;
+  return <Banner tone="neutral" icon="time" title={t("report.notOver")} />;
+}
 
-  const title = t("report.warnings", { count: warnings.length });
+export function ExportState({ report: { lastExport, changesSinceExport } }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!lastExport) return null;
+
+  const { number, authorName: name } = lastExport;
+  const detail = t("report.exported", {
+    number,
+    name,
+    when: format.dayAndTime(lastExport.createdAt),
+  });
+  if (changesSinceExport.length === 0)
+    return (
+      <Banner tone="neutral" icon="document-text" title={t("report.unchanged")} detail={detail} />
+    );
   return (
-    <Column gap="s">
-      {warnings.length > 0 && (
-        <Banner tone="attention" icon="warning" title={title} detail={t("report.notCounted")} />
-      )}
-      {warnings.map((warning, index) => (
-        <WarningRow key={index} warning={warning} />
-      ))}
-      <Card>
-        <Row>
-          <Figure label={t("report.totalHours")} value={formatHours(report.minutes)} />
-          <Figure
-            label={t("report.shifts")}
-            value={members.flatMap((member) => member.shifts).length}
-          />
-        </Row>
-      </Card>
-    </Column>
+    <Banner tone="attention" icon="document-text" title={t("report.changed")} detail={detail} />
   );
 }
 
-function WarningRow({ warning }: { warning: Warning }): ReactNode {
+export function MonthTotals({ report }: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const router = useRouter();
+  const peopleWhoWorked = report.members.filter((member) => member.minutes > 0).length;
   return (
-    <ListRow
-      title={warning.displayName}
-      detail={format.dayAndTime(warning.at)}
-      pills={<Pill tone="attention" label={t(`report.warning.${warning.kind}`)} />}
-      onPress={() => router.navigate(warning.shiftId ? `/shifts/${warning.shiftId}` : "/approvals")}
-    />
+    <Card>
+      <Row>
+        <Figure label={t("report.totalHours")} value={formatHours(report.minutes)} />
+        <Figure label={t("report.people")} value={peopleWhoWorked} />
+      </Row>
+      <RateTotals minutesByRate={report.minutesByRate} />
+    </Card>
   );
 }

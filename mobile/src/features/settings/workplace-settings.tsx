@@ -25,12 +25,20 @@ export function WorkplaceSettings({ membership }: Props): ReactNode {
     <Section title={name}>
       <Text variant="caption">{`${standing(t, membership)} · ${t("settings.radius", { metres })}`}</Text>
       {isManager(membership) && (
-        <ListRow
-          leading={<IconBadge name="radio-outline" />}
-          title={t("tags.title")}
-          detail={t("settings.tagsHint")}
-          onPress={() => router.navigate("/tags")}
-        />
+        <>
+          <ListRow
+            leading={<IconBadge name="radio-outline" />}
+            title={t("tags.title")}
+            detail={t("settings.tagsHint")}
+            onPress={() => router.navigate("/tags")}
+          />
+          <ListRow
+            leading={<IconBadge name="calculator-outline" />}
+            title={t("payRules.title")}
+            detail={t("payRules.hint")}
+            onPress={() => router.navigate("/pay-rules")}
+          />
+        </>
       )}
       {membership.status === "active" && <ConsentSetting memberId={membership.id} />}
     </Section>

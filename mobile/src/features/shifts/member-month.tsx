@@ -1,4 +1,9 @@
-import { reportsApi, type MemberMonth as Month } from "@staff-clock/core/api/reports";
+import {
+  reportsApi,
+  type MemberMonth as Month,
+  type ReportDay,
+} from "@staff-clock/core/api/reports";
+import { dateOf } from "@staff-clock/core/calendar";
 import { formatHours } from "@staff-clock/core/time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +15,7 @@ import { List } from "../../ui/list.tsx";
 import { EmptyState } from "../../ui/states.tsx";
 import { ExportButton } from "../report/export-button.tsx";
 import { MonthSwitcher, useShownMonth } from "../report/month-switcher.tsx";
+import { RateTotals } from "../report/rate-totals.tsx";
 import { useMembership } from "../workplace/membership.ts";
 import { DayBars } from "./day-bars.tsx";
 import { ShiftRow } from "./shift-row.tsx";
@@ -22,20 +28,23 @@ interface Props {
 /** One person's month, the same for them and for their manager. */
 export function MemberMonth({ memberId, header }: Props): ReactNode {
   const { t } = useTranslation();
-  const keeping = memberId === useMembership().id ? KEPT_OFFLINE : undefined;
+  const { id: myId, workplace } = useMembership();
+  const keeping = memberId === myId ? KEPT_OFFLINE : undefined;
   const query = useRead(
     reportsApi.getMemberMonth,
     { id: memberId, month: useShownMonth() },
     keeping,
   );
+  const dayOf = (at: Date): ReportDay | undefined =>
+    query.data?.days.find(({ date }) => date === dateOf(at, workplace.timezone));
   return (
     <>
       <MonthSwitcher />
       <List
         query={query}
-        items={query.data?.shifts}
-        keyOf={(shift) => shift.id}
-        renderItem={(shift) => <ShiftRow shift={shift} />}
+        items={query.data?.shifts.map((shift) => ({ shift, day: dayOf(shift.startAt) }))}
+        keyOf={({ shift }) => shift.id}
+        renderItem={(item) => <ShiftRow {...item} />}
         header={
           <>
             {header}
@@ -64,7 +73,8 @@ function Summary({ month }: { month: Month }): ReactNode {
         <Figure label={t("report.totalHours")} value={formatHours(month.minutes)} />
         <Figure label={t("report.daysWorked")} value={month.daysWorked} />
       </Row>
-      <DayBars days={month.days} />
+      <DayBars month={month} />
+      <RateTotals minutesByRate={month.minutesByRate} />
       <ExportButton
         look="secondary"
         fetchReport={(api) => api.call(reportsApi.getMemberReport, { params })}

@@ -1,11 +1,13 @@
 import { membersApi, type StaffMember } from "@staff-clock/core/api/members";
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useRead } from "../../api/use-api.ts";
 import { Problem } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
+import { IconBadge } from "../../ui/icon.tsx";
 import { Card } from "../../ui/layout.tsx";
+import { ListRow } from "../../ui/list-row.tsx";
 import { Screen, Scroll, useGoBack } from "../../ui/screen.tsx";
 import { QueryState } from "../../ui/states.tsx";
 import { TextField } from "../../ui/text-field.tsx";
@@ -16,6 +18,7 @@ import { MemberActions } from "./member-actions.tsx";
 export function ManageMemberScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const router = useRouter();
   const query = useRead(membersApi.get, { id });
   const member = query.data;
   return (
@@ -24,8 +27,14 @@ export function ManageMemberScreen(): ReactNode {
         <QueryState query={query} />
         {member && (
           <>
-            <DetailsForm member={member} />
             {member.invite && <InviteCard name={member.displayName} invite={member.invite} />}
+            <DetailsForm member={member} />
+            <ListRow
+              leading={<IconBadge name="bed-outline" />}
+              title={t("payRules.restDay")}
+              onPress={() => router.navigate(`/members/${id}/rest-day`)}
+            />
+
             <MemberActions member={member} />
           </>
         )}
@@ -34,11 +43,15 @@ export function ManageMemberScreen(): ReactNode {
   );
 }
 
-function DetailsForm({ member: { id, displayName } }: { member: StaffMember }): ReactNode {
+function DetailsForm({
+  member: { id, displayName, payrollNumber },
+}: {
+  member: StaffMember;
+}): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
     schema: membersApi.change.schema.body,
-    start: { displayName },
+    start: { displayName, payrollNumber },
     send: (api, body) => api.call(membersApi.change, { params: { id }, body }),
     onDone: useGoBack(),
     guarded: true,
@@ -50,6 +63,13 @@ function DetailsForm({ member: { id, displayName } }: { member: StaffMember }): 
         name="displayName"
         label={t("staff.name")}
         autoCapitalize="words"
+      />
+      <TextField
+        control={form.control}
+        name="payrollNumber"
+        label={t("workbook.payrollNumber")}
+        kind="address"
+        keyboardType="numbers-and-punctuation"
       />
       <Problem error={form.problem} />
       <Button label={t("corrections.save")} busy={form.busy} onPress={form.submit} />

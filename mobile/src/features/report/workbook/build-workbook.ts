@@ -1,6 +1,5 @@
-import type { Report } from "@staff-clock/core/api/reports";
+import type { FullReport } from "@staff-clock/core/api/reports";
 import type { i18n as I18n } from "i18next";
-// The library's plain entry needs Worker, which Hermes lacks.
 import writeXlsxFile, {
   type CellObject,
   type FileContent,
@@ -12,25 +11,29 @@ import { shiftsTable } from "./shifts-table.ts";
 import type { Table } from "./table.ts";
 import { totalsTable } from "./totals-table.ts";
 import { warningsTable } from "./warnings-table.ts";
+import { workDaysTable } from "./work-days-table.ts";
 
+const TABLES = [shiftsTable, totalsTable, workDaysTable, warningsTable];
 const MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 // A file's name has at most 255 bytes, and a character up to four.
 const MAX_NAME_CHARACTERS = 50;
 // Widths are in characters.
-const MIN_WIDTH = 12;
+const MIN_WIDTH = 10;
 const MAX_WIDTH = 70;
 const WIDTH_MARGIN = 3;
 
-export async function buildWorkbook(report: Report, i18n: I18n): Promise<SharedFile> {
-  const tables = [shiftsTable, totalsTable, warningsTable].map((table) => table(report, i18n.t));
+export async function buildWorkbook(report: FullReport, i18n: I18n): Promise<SharedFile> {
+  const tables = TABLES.map((table) => table(report, i18n.t));
   const sheets = tables.map((table) => sheetOf(table, languageOf(i18n) === "he"));
   const bytes = await writeXlsxFile(sheets, { fontFamily: "Arial", fontSize: 11 }).toArrayBuffer();
   return { name: fileNameOf(report), mimeType: MIME_TYPE, bytes: new Uint8Array(bytes) };
 }
 
-function fileNameOf({ workplaceName, month }: Report): string {
-  const name = Array.from(workplaceName).slice(0, MAX_NAME_CHARACTERS).join("");
-  return `${name} ${month}.xlsx`;
+function fileNameOf({ workplaceName, month, version, members }: FullReport): string {
+  const title = version ? workplaceName : [members[0]?.displayName, workplaceName].join(", ");
+  const name = Array.from(title).slice(0, MAX_NAME_CHARACTERS).join("");
+  const mark = version && version.number > 1 ? ` v${version.number}` : "";
+  return `${name} ${month}${mark}.xlsx`;
 }
 
 function sheetOf({ name, rows }: Table, rightToLeft: boolean): Sheet<FileContent> {
@@ -52,9 +55,10 @@ function sheetOf({ name, rows }: Table, rightToLeft: boolean): Sheet<FileContent
 }
 
 function widthOf(rows: CellObject[][], column: number): number {
-  const lengths = rows
-    .map((row) => row[column]?.value)
-    .map((value) => (typeof value === "string" ? value.length : 0));
-  const longest = lengths.reduce((most, length) => Math.max(most, length));
+  const longest = rows.reduce((most, row) => Math.max(most, lengthOf(row[column])), 0);
   return Math.min(Math.max(longest + WIDTH_MARGIN, MIN_WIDTH), MAX_WIDTH);
+}
+
+function lengthOf({ value, format = "" }: CellObject = {}): number {
+  return typeof value === "string" ? value.length : format.length;
 }

@@ -30,6 +30,10 @@ export function timeCell(instant: Date, zone: string): CellObject {
   return { value: wallClock(instant, zone), type: Date, format: "hh:mm" };
 }
 
+export function dateAndTimeCell(instant: Date, zone: string): CellObject {
+  return { ...timeCell(instant, zone), format: "dd/mm/yyyy hh:mm" };
+}
+
 export function bold(cell: CellObject): CellObject {
   return { ...cell, fontWeight: "bold" };
 }

@@ -1,11 +1,11 @@
-import type { Report } from "@staff-clock/core/api/reports";
+import type { FullReport } from "@staff-clock/core/api/reports";
 import type { TFunction } from "i18next";
 import { dayCell, hoursCell, textCell, timeCell } from "./cells.ts";
 import { headerRow, type Table } from "./table.ts";
 
 const COLUMNS = ["employee", "date", "start", "end", "hours", "notes"] as const;
 
-export function shiftsTable({ month, members, timezone }: Report, t: TFunction): Table {
+export function shiftsTable({ month, members, timezone }: FullReport, t: TFunction): Table {
   const header = headerRow(COLUMNS.map((column) => t(`workbook.${column}`)));
   const rows = members.flatMap(({ displayName, shifts }) =>
     shifts.map(({ startAt, endAt, minutes, notes }) => [

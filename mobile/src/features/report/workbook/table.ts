@@ -1,5 +1,7 @@
+import { RATES, type MinutesByRate } from "@staff-clock/core/rates";
+import type { TFunction } from "i18next";
 import type { CellObject } from "write-excel-file/universal-single-thread";
-import { bold, textCell } from "./cells.ts";
+import { bold, hoursCell, textCell } from "./cells.ts";
 
 const HEADER_GROUND = "#DCEBDF";
 
@@ -11,4 +13,12 @@ export interface Table {
 
 export function headerRow(titles: string[]): CellObject[] {
   return titles.map((title) => ({ ...bold(textCell(title)), backgroundColor: HEADER_GROUND }));
+}
+
+export function rateTitles(t: TFunction): string[] {
+  return RATES.map((rate) => t(`rates.${rate}`));
+}
+
+export function rateCells(minutesByRate: MinutesByRate): CellObject[] {
+  return RATES.map((rate) => hoursCell(minutesByRate[rate]));
 }

@@ -1,22 +1,41 @@
-import type { Report, ReportMember } from "@staff-clock/core/api/reports";
+import type { FullReport, MemberDetails } from "@staff-clock/core/api/reports";
 import type { TFunction } from "i18next";
 import { bold, countCell, hoursCell, textCell } from "./cells.ts";
-import { headerRow, type Table } from "./table.ts";
+import { headerRow, rateCells, rateTitles, type Table } from "./table.ts";
 
-const COLUMNS = ["employee", "daysWorked", "hours", "notes"] as const;
+const COLUMNS = ["employee", "daysWorked", "hours", "payrollNumber"] as const;
+const BLANK = textCell("");
 
-export function totalsTable(report: Report, t: TFunction): Table {
-  const header = headerRow(COLUMNS.map((column) => t(`workbook.${column}`)));
+export function totalsTable(report: FullReport, t: TFunction): Table {
+  const titles = COLUMNS.map((column) => t(`workbook.${column}`));
+  const header = headerRow([...titles, ...rateTitles(t), t("workbook.notes")]);
   const rows = report.members.map((member) => [
     textCell(member.displayName),
     countCell(member.daysWorked),
     hoursCell(member.minutes),
-    textCell(hasWarnings(report, member) ? t("workbook.seeWarnings") : ""),
+    textCell(member.payrollNumber),
+    ...rateCells(member.minutesByRate),
+    textCell(notesOn(member, report, t)),
   ]);
-  const total = [textCell(t("workbook.total")), textCell(""), hoursCell(report.minutes)];
+  const total = [
+    textCell(t("workbook.total")),
+    BLANK,
+    hoursCell(report.minutes),
+    BLANK,
+    ...rateCells(report.minutesByRate),
+  ];
   return { name: t("workbook.totals"), rows: [header, ...rows, total.map(bold)] };
 }
 
-function hasWarnings({ warnings }: Report, { memberId }: ReportMember): boolean {
-  return warnings.some((warning) => warning.memberId === memberId);
+function notesOn(
+  { memberId }: MemberDetails,
+  { warnings, version }: FullReport,
+  t: TFunction,
+): string {
+  const isTheirs = (each: { memberId: string }): boolean => each.memberId === memberId;
+  const notes: string[] = [];
+  if (warnings.some(isTheirs)) notes.push(t("workbook.seeWarnings"));
+  if (version?.differences.some(isTheirs))
+    notes.push(t("workbook.changedSince", { number: version.number - 1 }));
+  return notes.join("; ");
 }

@@ -1,0 +1,1 @@
+export { RestDayScreen as default } from "../../../../features/pay-rules/rest-day-screen.tsx";

@@ -1,0 +1,1 @@
+export { PayRulesScreen as default } from "../../features/pay-rules/pay-rules-screen.tsx";
