@@ -491,7 +491,8 @@ export const en = {
     },
     effect: {
       promote: "{{name, isolated}} will see and edit everyone's hours, and manage the staff.",
-      demote: "{{name, isolated}} will see only their own hours.",
+      demote:
+        "{{name, isolated}} will see only their own hours. Unused invite codes will stop working.",
       reinvite:
         "Any earlier code stops working. Whoever enters the new one becomes {{name, isolated}}, with all their records.",
       remove:
@@ -509,6 +510,8 @@ export const en = {
     exportFirst: "Export the reports first",
     confirm: "To confirm, type {{word}}",
     deleteNow: "Delete my account",
+    scansWaiting:
+      "Scans on this phone are still waiting to sync. You can delete the account once they are sent.",
   },
   rates: {
     regular: "Regular 100%",
@@ -541,7 +544,7 @@ export const en = {
     week: "Work week",
     daysAWeek: "{{days}} days a week",
     norm6: "Overtime starts after 8 hours a day.",
-    norm5: "Overtime starts after 8 h 36 min a day, and 7 h 36 min on the short day.",
+    norm5: "Overtime starts after 8:36 hours a day, and after 7:36 on the short day.",
     shortDay: "Short day",
     restStarts: "Weekly rest starts",
     atEntry: "At Shabbat's entry",

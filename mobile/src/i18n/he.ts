@@ -492,7 +492,8 @@ export const he: HebrewTexts = {
     },
     effect: {
       promote: "ל{{name, isolated}} תהיה אפשרות לראות ולערוך את השעות של כולם, ולנהל את הצוות.",
-      demote: "ל{{name, isolated}} תהיה גישה לשעות האישיות בלבד.",
+      demote:
+        "ל{{name, isolated}} תהיה גישה לשעות האישיות בלבד. קודי הזמנה שלא נוצלו יפסיקו לעבוד.",
       reinvite:
         "קוד קודם יפסיק לעבוד. החשבון שיזין את הקוד החדש יקבל את כל הרישומים של {{name, isolated}}.",
       remove:
@@ -511,6 +512,7 @@ export const he: HebrewTexts = {
     exportFirst: "ייצוא הדוחות לפני המחיקה",
     confirm: "לאישור יש להקליד ״{{word}}״",
     deleteNow: "מחיקת החשבון שלי",
+    scansWaiting: "בטלפון יש סריקות שממתינות לסנכרון. אפשר יהיה למחוק את החשבון אחרי שיישלחו.",
   },
   rates: {
     regular: "רגילות 100%",
