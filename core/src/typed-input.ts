@@ -100,7 +100,7 @@ function cleanText(typed: string): string {
   return characters.slice(first, last + 1).join("");
 }
 
-function withoutBlanks(typed: string): string {
+export function withoutBlanks(typed: string): string {
   return Array.from(typed.normalize("NFKC")).filter(isVisible).join("");
 }
 

@@ -5,6 +5,7 @@ import { startSignIn } from "@staff-clock/server/auth/sign-ins";
 import { acceptInvite } from "@staff-clock/server/members/accept-invite";
 import { inviteEmployee } from "@staff-clock/server/members/invite-employee";
 import { listStaff } from "@staff-clock/server/members/list-staff";
+import { changeMember } from "@staff-clock/server/members/manage-staff";
 import { recordScan } from "@staff-clock/server/scans/record-scan";
 import type { Services } from "@staff-clock/server/services";
 import { registerTag } from "@staff-clock/server/tags/tags";
@@ -23,6 +24,7 @@ import { rotaOf } from "./rota.ts";
 const ZONE = "Asia/Jerusalem";
 const WHOLE_MONTHS = 2;
 const UNLUCKY_SHIFT = -2;
+const FIRST_PAYROLL_NUMBER = 101;
 
 /** Lives through the café's past with the server's own actions, so the records are like real ones. */
 export async function seedDemoCafe(services: Services): Promise<void> {
@@ -74,7 +76,11 @@ async function hire(
   workplaceId: string,
   employee: DemoEmployee,
 ): Promise<string> {
-  const { invite } = await inviteEmployee(services, workplaceId, { displayName: employee.name });
+  const { id, invite } = await inviteEmployee(services, workplaceId, {
+    displayName: employee.name,
+  });
+  const payrollNumber = String(FIRST_PAYROLL_NUMBER + DEMO_STAFF.indexOf(employee));
+  await changeMember(services, id, { payrollNumber });
   const { userId } = await startSignIn(services, employee.email);
   await acceptInvite(services, userId, invite.code);
   return userId;

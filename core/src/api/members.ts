@@ -28,7 +28,11 @@ const inviteSchema = z.object({ code: z.string(), expiresAt: instantSchema });
 export type Invite = z.infer<typeof inviteSchema>;
 
 /** A member as a manager sees them. `invite` is null once it is used or has expired. */
-const staffMemberSchema = memberSchema.extend({ invite: inviteSchema.nullable() });
+const staffMemberSchema = memberSchema.extend({
+  /** Without the number that sets a namesake apart. */
+  nameAsTyped: z.string(),
+  invite: inviteSchema.nullable(),
+});
 export type StaffMember = z.infer<typeof staffMemberSchema>;
 
 const memberChangeSchema = z

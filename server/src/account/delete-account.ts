@@ -46,5 +46,4 @@ async function closeWorkplace(db: Db, workplaceId: string): Promise<void> {
     .set({ active: false, retired: true })
     .where("workplaceId", "=", workplaceId)
     .execute();
-  await db.deleteFrom("invites").where("workplaceId", "=", workplaceId).execute();
 }

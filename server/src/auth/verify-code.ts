@@ -15,9 +15,13 @@ interface TypedCode {
 }
 
 export async function verifyCode(services: Services, typed: TypedCode): Promise<SignIn> {
+  await spendCode(services, typed);
+  return startSignIn(services, typed.email);
+}
+
+export async function spendCode(services: Services, typed: TypedCode): Promise<void> {
   // Refused outside the transaction, which would otherwise roll back the count of wrong tries.
   if (!(await tryCode(services, typed))) throw new Refusal("code_invalid", { field: "code" });
-  return startSignIn(services, typed.email);
 }
 
 function tryCode({ db, clock, signer }: Services, { email, code }: TypedCode): Promise<boolean> {

@@ -57,10 +57,9 @@ async function redeem(
 
   await lockWorkplace(db, invited.workplaceId);
   const member = await findMember(db, invited.memberId);
-  const wasLive = await spend(db, code, clock.now());
   // A join that is repeated after a lost reply should not look like a wrong code.
   if (member.userId === userId && member.status === "active") return invited;
-  if (!wasLive) return null;
+  if (!(await spend(db, code, clock.now()))) return null;
 
   await join(db, userId, invited);
   if (member.userId) await queueMovedMail(services, member.userId, member.workplaceId);
@@ -94,6 +93,7 @@ async function join(
   }
   await db
     .updateTable("members")
+    .set((member) => ({ formerUserId: member.ref("userId") }))
     .set({ userId, status: "active", locationConsent: "unasked" })
     .where("id", "=", memberId)
     .execute();

@@ -14,6 +14,7 @@ export const MEMBER_COLUMNS = [
 export const IS_MANAGER = sql<boolean>`(members.role = 'manager' and members.status = 'active')`;
 
 export interface MemberRecord extends Member {
+  nameAsTyped: string;
   userId: string | null;
   locationConsent: LocationConsent;
   workplaceId: string;
@@ -25,6 +26,7 @@ export function findMember(db: Db, id: string): Promise<MemberRecord> {
     .selectFrom("members")
     .innerJoin("workplaces", "workplaces.id", "members.workplaceId")
     .select([...MEMBER_COLUMNS, "userId", "locationConsent", "workplaceId", "timezone"])
+    .select("members.displayName as nameAsTyped")
     .where("members.id", "=", id)
     .executeTakeFirstOrThrow();
 }

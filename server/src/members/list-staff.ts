@@ -26,7 +26,7 @@ export async function listStaff(
         .on("usedAt", "is", null)
         .on("expiresAt", ">", clock.now()),
     )
-    .select([...MEMBER_COLUMNS, "code", "expiresAt"])
+    .select([...MEMBER_COLUMNS, "members.displayName as nameAsTyped", "code", "expiresAt"])
     .where((member) => member.and({ "members.id": id, "members.workplaceId": workplaceId }))
     .orderBy("createdAt")
     .execute();

@@ -24,7 +24,7 @@ export function changeMember(
     if (role === "manager" && member.status !== "active") throw new Refusal("not_active");
     await update(transaction, id, { role, payrollNumber });
 
-    if (!displayName || displayName === member.displayName) return;
+    if (!displayName || displayName === member.nameAsTyped) return;
     const namesakeNumber = await freeNamesakeNumber(transaction, { ...member, displayName });
     await update(transaction, id, { displayName, namesakeNumber });
   });

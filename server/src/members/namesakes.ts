@@ -1,3 +1,4 @@
+import { withoutBlanks } from "@staff-clock/core/typed-input";
 import type { Db } from "../db/database.ts";
 
 interface Named {
@@ -17,11 +18,14 @@ export async function freeNamesakeNumber(
     .where("workplaceId", "=", workplaceId)
     .where("id", "<>", id)
     .execute();
-  const taken = new Set(others.map(({ distinctName }) => distinctName.toLowerCase()));
-  const name = displayName.toLowerCase();
-  if (!taken.has(name)) return 1;
+  const taken = new Set(others.map(({ distinctName }) => asItLooks(distinctName)));
+  if (!taken.has(asItLooks(displayName))) return 1;
 
   let number = 2;
-  while (taken.has(`${name} (${number})`)) number += 1;
+  while (taken.has(asItLooks(`${displayName} (${number})`))) number += 1;
   return number;
+}
+
+function asItLooks(name: string): string {
+  return withoutBlanks(name).toLowerCase();
 }

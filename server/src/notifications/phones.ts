@@ -20,9 +20,16 @@ export async function registerPhone(
     .where("signInId", "=", signInId)
     .where("pushToken", "<>", pushToken)
     .execute();
+  // Inserts nothing if a sign-out got there first.
+  const phone = db
+    .selectFrom("signIns")
+    .select([sql.val(pushToken).as("pushToken"), "id", sql.val(language).as("language")])
+    .where("id", "=", signInId)
+    .forKeyShare();
   await db
     .insertInto("phones")
-    .values({ pushToken, signInId, language })
+    .columns(["pushToken", "signInId", "language"])
+    .expression(phone)
     .onConflict((conflict) => conflict.column("pushToken").doUpdateSet({ signInId, language }))
     .execute();
 }
@@ -52,7 +59,8 @@ export async function keepTicket(db: Db, { id, to }: PushTicket): Promise<void> 
   const ticket = db
     .selectFrom("phones")
     .select([sql.val(id).as("id"), "pushToken"])
-    .where("pushToken", "=", to);
+    .where("pushToken", "=", to)
+    .forKeyShare();
   await db.insertInto("pushTickets").columns(["id", "pushToken"]).expression(ticket).execute();
 }
 

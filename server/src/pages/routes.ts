@@ -8,7 +8,7 @@ import * as z from "zod";
 import { deleteAccount } from "../account/delete-account.ts";
 import { requestCode } from "../auth/request-code.ts";
 import { LIMIT_PER_IP_ADDRESS } from "../auth/routes.ts";
-import { verifyCode } from "../auth/verify-code.ts";
+import { spendCode } from "../auth/verify-code.ts";
 import type { Server } from "../http/create-http-server.ts";
 import { describeError } from "../http/reply-to-error.ts";
 import type { Services } from "../services.ts";
@@ -55,6 +55,8 @@ export async function publicPages(
   });
   server.post(DELETION_CONFIRM_PATH, POSTING, async ({ query: { lang }, body }, reply) => {
     const problem = await problemWith(deleteByCode(services, body), reply);
+    // The code was right, and is now spent.
+    if (problem === "last_manager") return show(reply, lang, askForAddress(lang, body, problem));
     return show(reply, lang, problem ? askForCode(lang, body, problem) : sayDeleted(lang));
   });
 }
@@ -67,8 +69,15 @@ async function deleteByCode(services: Services, typed: Typed): Promise<void> {
   const email = parseOrRefuse(emailSchema, typed.email);
   const code = parseOrRefuse(signInCodeSchema, typed.code);
   parseOrRefuse(deletionWordSchema, typed.confirmation);
-  const { userId } = await verifyCode(services, { email, code });
-  await deleteAccount(services.db, userId);
+  await spendCode(services, { email, code });
+
+  const { db } = services;
+  const user = await db
+    .selectFrom("users")
+    .select("id")
+    .where("email", "=", email)
+    .executeTakeFirst();
+  if (user) await deleteAccount(db, user.id);
 }
 
 /** The code of whatever stopped the action. A person gets their form back, and not JSON. */

@@ -35,7 +35,7 @@ async function judgeOnce({ db, jobs }: Services, scan: ArrivedScan): Promise<Ver
 }
 
 async function judge(transaction: Db, jobs: PgBoss, scan: ArrivedScan): Promise<Verdict> {
-  const scanner = await lockScanner(transaction, scan.userId, scan.tagUid);
+  const scanner = await lockScanner(transaction, scan);
   if (!scanner) return store(transaction, scan, UNKNOWN_TAG);
 
   const { workplaceId, memberId, displayName, tagId } = scanner;

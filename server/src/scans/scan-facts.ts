@@ -1,4 +1,3 @@
-import type { Member } from "@staff-clock/core/api/members";
 import type { Scan } from "@staff-clock/core/api/scans";
 import { DEBOUNCE_MS, type ScanFacts, type TimedScan } from "@staff-clock/core/scan-table";
 import type { ScanTiming } from "@staff-clock/core/scan-time";
@@ -11,7 +10,7 @@ import { listRecentShifts } from "../shifts/find-shifts.ts";
 
 /** The member whom a tag picks out for a user, with that tag. */
 export interface Scanner extends Owner {
-  status: Member["status"];
+  memberRemoved: boolean;
   tagId: string;
   tagActive: boolean;
 }
@@ -24,19 +23,32 @@ export interface ArrivedScan extends Scan, ScanTiming {
 export type PlacedScan = ArrivedScan & Pick<Scanner, "memberId" | "tagId">;
 
 /** Locks the member, so that their scans and edits are judged one at a time. */
-export function lockScanner(
+export async function lockScanner(
   transaction: Db,
-  userId: string,
-  tagUid: string,
+  scan: ArrivedScan,
 ): Promise<Scanner | undefined> {
+  return (await lockBy("userId", transaction, scan)) ?? lockBy("formerUserId", transaction, scan);
+}
+
+function lockBy(
+  login: "userId" | "formerUserId",
+  transaction: Db,
+  { userId, tagUid }: ArrivedScan,
+): Promise<Scanner | undefined> {
+  const memberRemoved = login === "userId" ? sql<boolean>`status <> 'active'` : sql<boolean>`true`;
   return transaction
     .selectFrom("tags")
     .innerJoin("members", "members.workplaceId", "tags.workplaceId")
-    .select(["members.id as memberId", "members.workplaceId", NAME_COLUMN, "status"])
+    .select([
+      "members.id as memberId",
+      "members.workplaceId",
+      NAME_COLUMN,
+      memberRemoved.as("memberRemoved"),
+    ])
     .select(["tags.id as tagId", "tags.active as tagActive"])
     .where("uid", "=", tagUid)
     .where("retired", "=", sql.lit(false))
-    .where("userId", "=", userId)
+    .where(login, "=", userId)
     .forNoKeyUpdate("members")
     .executeTakeFirst();
 }
@@ -48,7 +60,7 @@ export async function readScanFacts(
 ): Promise<ScanFacts> {
   return {
     tagActive: scanner.tagActive,
-    memberRemoved: scanner.status !== "active",
+    memberRemoved: scanner.memberRemoved,
     ...(await readEarlierScans(transaction, scanner.memberId, at)),
     recentShifts: await listRecentShifts(transaction, scanner),
   };

@@ -1,6 +1,6 @@
 import type { Db } from "../db/database.ts";
 
-/** Changes to a staff take turns, so that two managers cannot each remove the other. */
+/** Changes to a staff take turns, so that a workplace is never left without a manager. */
 export async function lockWorkplace(transaction: Db, id: string): Promise<void> {
   await transaction
     .selectFrom("workplaces")

@@ -64,6 +64,12 @@ describe("a fresh code that another login uses", () => {
     expect((await dana.get(`/shifts/${shift.id}`)).status).toBe(404);
   });
 
+  test("holds a scan that the old login's phone was still keeping", async () => {
+    const { dana } = await aMovedMember();
+
+    expect((await dana.scan("out", { deviceTime: at("16:00") })).body.outcome).toBe("held");
+  });
+
   test("is told to the old address", async () => {
     const { cafe, dana } = await aMovedMember();
 
@@ -170,4 +176,22 @@ test("a removed manager gets no more of the managers' pushes", async () => {
   await ok(dana.claim(shift, at("17:00")));
 
   expect(await phone.received()).toEqual([]);
+});
+
+test("an invite code that a removed manager has seen stops working", async () => {
+  const cafe = await aCafe();
+  const omer = await aSecondManager(cafe);
+  const { invite } = await ok(omer.post(`/members/${cafe.manager.memberId}/invite`));
+  const hisOtherLogin = await aUser(cafe.server);
+
+  await ok(cafe.manager.remove(omer));
+
+  expect((await hisOtherLogin.post("/invites/accept", invite)).body.code).toBe("invite_invalid");
+});
+
+test("a name that only looks the same gets a number too", async () => {
+  const cafe = await aCafe();
+  await anInvitee(cafe, "Dana Levi");
+
+  expect((await anInvitee(cafe, "dana\u00A0Levi")).displayName).toMatch(/\(2\)$/);
 });

@@ -151,3 +151,15 @@ test("a token that a receipt calls dead is removed", async () => {
 
   await eventually(async () => expect(await listTokens(server)).not.toContain(phone.pushToken));
 });
+
+test("a registration that races its own sign-out is no server error", async () => {
+  const { dana } = await aCafeWithShift();
+  const phone = { pushToken: "racing", language: "en" };
+
+  const replies = await Promise.all([
+    dana.put("/account/push-token", phone),
+    dana.post("/auth/sign-out"),
+  ]);
+
+  expect(replies.map(({ status }) => status)).not.toContain(500);
+});

@@ -53,6 +53,12 @@ test("a record cannot be made to look older", async () => {
   );
 });
 
+test("a clock event cannot be rewritten", async () => {
+  const { server } = await recordsMadeAt(sevenYearsAgo(2));
+
+  await expect(sql`update clock_events set kind = 'in'`.execute(server.db)).rejects.toThrow("kept");
+});
+
 test("even an old shift's events cannot go before it", async () => {
   const { server } = await recordsMadeAt(sevenYearsAgo(-2));
 

@@ -14,7 +14,7 @@ import { useServices } from "../../services-context.ts";
 import { LinkBanner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
-import { EmptyState, Failure, Loading } from "../../ui/states.tsx";
+import { Failure, Loading } from "../../ui/states.tsx";
 import { useNow } from "../../ui/use-now.ts";
 import { ReminderHint } from "../location/reminder-hint.tsx";
 import { useAskConsentOnce } from "../location/use-ask-consent-once.ts";
@@ -22,6 +22,7 @@ import { useMembership, useThisMonth } from "../workplace/membership.ts";
 import { HoursSoFar } from "./hours-so-far.tsx";
 import { InboxNotices } from "./inbox-notices.tsx";
 import { OutboxNotices } from "./outbox-notices.tsx";
+import { RemovedView } from "./removed-view.tsx";
 import { ScanButtons } from "./scan-buttons.tsx";
 import { ScanFeedback } from "./scan-feedback.tsx";
 import { ShiftState } from "./shift-state.tsx";
@@ -81,22 +82,6 @@ function Clock({ state }: { state: ClockState }): ReactNode {
       {openShift && <AlreadyLeft shift={openShift} />}
       <HoursSoFar state={state} now={now} />
       {openShift && <ReminderHint consent={state.locationConsent} />}
-    </Scroll>
-  );
-}
-
-/** Someone who has left the staff still answers edits, and hears of their last scans. */
-function RemovedView(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Scroll refreshable>
-      <OutboxNotices isScanning={false} />
-      <InboxNotices />
-      <EmptyState
-        icon="archive-outline"
-        title={t("refusals.member_removed")}
-        hint={t("people.stillYours")}
-      />
     </Scroll>
   );
 }

@@ -6,12 +6,13 @@ import * as z from "zod";
 import { languageOf } from "../../i18n/i18n.ts";
 import { useServices } from "../../services-context.ts";
 import type { Services } from "../../services.ts";
-import { Problem } from "../../ui/banner.tsx";
+import { Banner, Problem } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
 import { TextField } from "../../ui/text-field.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useForm } from "../../ui/use-form.ts";
+import { useOutboxEntries } from "../clock/use-clock.ts";
 import { isManager, useAccount } from "../workplace/membership.ts";
 import { HandOver } from "./hand-over.tsx";
 
@@ -22,6 +23,8 @@ export function DeleteAccountScreen(): ReactNode {
   const services = useServices();
   const managed = useAccount().data?.memberships.filter(isManager) ?? [];
   const form = useForm({ schema, start: { word: "" }, send: () => deleteAccount(services) });
+  // Once the account is gone, nobody could ever send them.
+  const hasWaitingScans = useOutboxEntries().some(({ kind }) => kind === "scan");
   const word = DELETION_WORDS[languageOf(i18n)];
   return (
     <Screen title={t("deletion.title")}>
@@ -38,11 +41,15 @@ export function DeleteAccountScreen(): ReactNode {
           autoCorrect={false}
           autoCapitalize="characters"
         />
+        {hasWaitingScans && (
+          <Banner tone="attention" icon="cloud-upload" title={t("deletion.scansWaiting")} />
+        )}
         <Problem error={form.problem} />
         <Button
           look="harmful"
           label={t("deletion.deleteNow")}
           busy={form.busy}
+          disabled={hasWaitingScans}
           onPress={form.submit}
         />
       </Scroll>
@@ -50,12 +57,7 @@ export function DeleteAccountScreen(): ReactNode {
   );
 }
 
-async function deleteAccount({ api, outbox, session }: Services): Promise<void> {
-  // Once the account is gone, nobody could ever send them.
-  await outbox.flush();
-  if (outbox.entries().some(({ kind }) => kind === "scan"))
-    throw new Error("Scans are still waiting.");
-
+async function deleteAccount({ api, session }: Services): Promise<void> {
   await api.call(accountApi.delete);
   await session.end();
 }

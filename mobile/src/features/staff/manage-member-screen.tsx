@@ -44,14 +44,14 @@ export function ManageMemberScreen(): ReactNode {
 }
 
 function DetailsForm({
-  member: { id, displayName, payrollNumber },
+  member: { id, nameAsTyped, payrollNumber },
 }: {
   member: StaffMember;
 }): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
     schema: membersApi.change.schema.body,
-    start: { displayName, payrollNumber },
+    start: { displayName: nameAsTyped, payrollNumber },
     send: (api, body) => api.call(membersApi.change, { params: { id }, body }),
     onDone: useGoBack(),
     guarded: true,

@@ -57,6 +57,8 @@ create table members (
   id uuid primary key default gen_random_uuid(),
   workplace_id uuid not null references workplaces,
   user_id uuid references users,
+  -- The login that a new invite code replaced. Its phone may still hold scans.
+  former_user_id uuid,
   display_name text not null check (char_length(display_name) between 1 and 80),
   namesake_number integer not null default 1,
   distinct_name text not null generated always as (
@@ -80,6 +82,17 @@ create table invites (
   used_at timestamptz,
   foreign key (workplace_id, member_id) references members (workplace_id, id)
 );
+
+-- A manager can read every invite code, so none may outlive their rights.
+create function end_invites() returns trigger language plpgsql as $$
+begin
+  delete from invites where workplace_id = old.workplace_id and used_at is null;
+  return null;
+end $$;
+
+create trigger end_invites after update on members for each row
+  when (old.role = 'manager' and new.role <> 'manager')
+  execute function end_invites();
 
 create table wrong_invite_tries (
   id integer primary key generated always as identity,

@@ -20,6 +20,8 @@ create trigger keep_age before update of created_at on shifts for each row
   execute function refuse_removal();
 create trigger keep_age before update of created_at on correction_requests for each row
   execute function refuse_removal();
+create trigger keep_as_scanned before update on clock_events for each row
+  execute function refuse_removal();
 
 -- These go with their shift, and not before. When the delete cascades, the shift is already gone.
 create function keep_with_shift() returns trigger language plpgsql as $$
