@@ -27,7 +27,13 @@ export async function listen(
     // A failed attempt ends too, so this goes on until the database is back.
     client.once("end", () => void reconnect().catch(listener.onError));
     await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(listener.channel)}`);
+    try {
+      await client.query(`listen ${pg.escapeIdentifier(listener.channel)}`);
+    } catch (error) {
+      // A database that is still read-only refuses LISTEN, but leaves the connection open.
+      await client.end();
+      throw error;
+    }
   }
 
   async function reconnect(): Promise<void> {
