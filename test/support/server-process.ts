@@ -19,14 +19,17 @@ export function runServer(settings) {
 /** Settings for a database that has no tables yet, and the mail server that they name. */
 export async function workingSettings() {
   const smtp = await anSmtpServer();
-  const settings = {
-    DATABASE_URL: await aDatabaseUrl("template0"),
+  return { smtp, settings: settingsFor(await aDatabaseUrl("template0"), smtp) };
+}
+
+export function settingsFor(databaseUrl, smtp) {
+  return {
+    DATABASE_URL: databaseUrl,
     SESSION_SECRET: SECRET,
     SMTP_URL: smtp.url,
     MAIL_FROM: "Staff Clock <clock@example.com>",
     PORT: "0",
   };
-  return { smtp, settings };
 }
 
 export async function aServerProcess(settings) {
