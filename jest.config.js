@@ -60,7 +60,7 @@ function phoneProject(platform) {
 export default {
   testTimeout: 60_000,
   projects: [
-    nodeProject("node", "{core,server,dev}"),
+    nodeProject("node", "{core,server,dev,simulation}"),
     nodeProject("browser", "browser"),
     phoneProject("ios"),
     phoneProject("android"),
