@@ -38,7 +38,8 @@ export function createServices(device: Device): Services {
   const queryClient = createQueryClient();
   const chosenLanguage = createStoredValue(device.storage, "language", languageSchema);
   const chosenWorkplace = createStoredValue(device.storage, "workplace", z.string());
-  const i18n = createI18n(device.languageCode, chosenLanguage.store);
+  const i18n = createI18n(device.languageCode);
+  chosenLanguage.store.subscribe((language) => language && void i18n.changeLanguage(language));
   const session = createSession(device.secrets, forgetRecords);
   const api = createApi(device, session);
   const signOuts = createSignOuts(device.secrets, session, api);

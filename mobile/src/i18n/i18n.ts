@@ -2,7 +2,6 @@
 import "intl-pluralrules";
 import { isolateName, type Language } from "@staff-clock/core/language";
 import { createInstance, type i18n as I18n } from "i18next";
-import type { StoreApi } from "zustand/vanilla";
 import { en } from "./en.ts";
 import { he } from "./he.ts";
 
@@ -15,8 +14,7 @@ declare module "i18next" {
 // Android still reports Hebrew by its old code.
 const HEBREW_CODES = ["he", "iw"];
 
-/** Speaks the phone's language until the user chooses one. */
-export function createI18n(phoneLanguage: string, choice: StoreApi<Language | null>): I18n {
+export function createI18n(phoneLanguage: string): I18n {
   const i18n = createInstance();
   void i18n.init({
     lng: HEBREW_CODES.includes(phoneLanguage) ? "he" : "en",
@@ -27,7 +25,6 @@ export function createI18n(phoneLanguage: string, choice: StoreApi<Language | nu
   });
   // Texts write {{name, isolated}} for anything that a user typed.
   i18n.services.formatter?.add("isolated", isolateName);
-  choice.subscribe((language) => language && void i18n.changeLanguage(language));
   return i18n;
 }
 

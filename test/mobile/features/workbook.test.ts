@@ -1,7 +1,6 @@
 import { reportsApi } from "@staff-clock/core/api/reports";
 import { buildWorkbook } from "@staff-clock/mobile/features/report/workbook/build-workbook.ts";
 import { createI18n } from "@staff-clock/mobile/i18n/i18n.ts";
-import { createStore } from "zustand/vanilla";
 import { aCafe, aCafeWithShift, anEmployee } from "../../support/cafe.ts";
 import { at } from "../../support/clock.ts";
 import { ok } from "../../support/server.ts";
@@ -9,13 +8,7 @@ import { readWorkbook } from "../../support/workbook.ts";
 
 async function exportOctober(cafe, language = "en") {
   const report = reportsApi.export.schema.response[200].parse(await cafe.export());
-  const file = await buildWorkbook(
-    report,
-    createI18n(
-      language,
-      createStore(() => null),
-    ),
-  );
+  const file = await buildWorkbook(report, createI18n(language));
   return { name: file.name, ...(await readWorkbook(file.bytes)) };
 }
 

@@ -2,13 +2,8 @@ import { en } from "@staff-clock/mobile/i18n/en.ts";
 import { he } from "@staff-clock/mobile/i18n/he.ts";
 import { createI18n } from "@staff-clock/mobile/i18n/i18n.ts";
 import { flattenObject, mapValues } from "es-toolkit";
-import { createStore } from "zustand/vanilla";
 
-const inHebrew = () =>
-  createI18n(
-    "he",
-    createStore(() => null),
-  ).t;
+const inHebrew = () => createI18n("he").t;
 
 test("Hebrew has its dual form without the engine's plural rules", () => {
   expect(inHebrew()("report.days", { count: 2 })).toBe("יומיים");

@@ -64,7 +64,7 @@ function fit(cell: CellObject = {}, { width, align }: Column): CellObject {
     0,
   );
   const wrapping = lines > 1 && { wrap: true, height: lines * LINE_HEIGHT };
-  return { ...cell, ...wrapping, align, alignVertical: "top", indent: 1 };
+  return { ...cell, ...wrapping, align, alignVertical: "top", indent: align === "left" ? 1 : 0 };
 }
 
 /** A number or a date is about as long as its format. */
