@@ -1,6 +1,9 @@
 import * as z from "zod";
 import { refusedAs } from "../refusals.ts";
+import { HOUR_MS } from "../time.ts";
 import { emptyReply, idParams, monthParams, monthSchema, type Endpoint } from "./endpoint.ts";
+
+export const WEEKLY_REST_MS = 36 * HOUR_MS;
 
 const BAD_SETTING = refusedAs("setting_invalid");
 
@@ -8,7 +11,7 @@ const BAD_SETTING = refusedAs("setting_invalid");
 export const payRulesSchema = z.object({
   daysPerWeek: z.literal([5, 6], BAD_SETTING),
   /** Of a five-day week. */
-  shortDay: z.literal([0, 1, 2, 3, 4, 5, 6], BAD_SETTING),
+  shortDay: z.literal([0, 1, 2, 3, 4, 5], BAD_SETTING),
   /** A time on Friday such as "16:00", or null for Shabbat's entry. */
   restStartsAt: z.iso.time({ precision: z.TimePrecision.Minute, ...BAD_SETTING }).nullable(),
 });

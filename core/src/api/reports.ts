@@ -86,13 +86,15 @@ const warningSchema = z.object({
 export type Warning = z.infer<typeof warningSchema>;
 
 /** How one person's month differs from an export. All zeros if only its details do. */
-const differenceSchema = memberTotalsSchema.pick({
-  memberId: true,
-  displayName: true,
-  daysWorked: true,
-  minutes: true,
-  minutesByRate: true,
-});
+const differenceSchema = memberTotalsSchema
+  .pick({
+    memberId: true,
+    displayName: true,
+    daysWorked: true,
+    minutes: true,
+    minutesByRate: true,
+  })
+  .extend({ isNameOrNumberNew: z.boolean() });
 export type Difference = z.infer<typeof differenceSchema>;
 
 const versionSchema = z.object({
@@ -122,6 +124,7 @@ export type Report = z.infer<typeof reportSchema>;
 /** All that goes into the workbook. */
 const fullReportSchema = monthTotalsSchema.extend({
   workplaceName: z.string(),
+  madeAt: instantSchema,
   timezone: z.string(),
   payRules: payRulesSchema,
   members: z.array(memberDetailsSchema),

@@ -259,6 +259,7 @@ export const en = {
     restMark: "Rest day or holiday",
     fetching: "Fetching the month…",
     building: "Building the file…",
+    newNameOrNumber: "The name or payroll number changed",
   },
   workbook: {
     employee: "Employee",
@@ -317,6 +318,9 @@ export const en = {
       limits:
         "This is a reading of the Hours of Work and Rest Law for adults paid by the hour. No lawyer or accountant has reviewed it. It does not cover under-18s, paid absence, other religions' holidays, election days or collective agreements.",
     },
+    continues: "Continues a work day of last month",
+    personalCopy: "Personal copy, not for payroll",
+    notOver: "The month was not over when this file was made",
   },
   settings: {
     title: "Settings",
@@ -554,5 +558,7 @@ export const en = {
     restDay: "Weekly rest day",
     restDayMeans:
       "A rest on Friday or Sunday starts at 18:00 the evening before, and lasts 36 hours.",
+    restUntil: "The rest then ends {{until}}",
+    outsideRest: "It should cover all of Shabbat: hours outside it earn no premium.",
   },
 };

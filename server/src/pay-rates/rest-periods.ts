@@ -1,10 +1,9 @@
-import type { MemberPayRules } from "@staff-clock/core/api/pay-rules";
+import { WEEKLY_REST_MS, type MemberPayRules } from "@staff-clock/core/api/pay-rules";
 import { addDays, instantAt, weekdayOf, WEEKDAYS, type Period } from "@staff-clock/core/calendar";
-import { addMs, HOUR_MS } from "@staff-clock/core/time";
+import { addMs } from "@staff-clock/core/time";
 import { holidayOn } from "./holidays.ts";
 import { entryOn, nightfallOn, type Place } from "./sun.ts";
 
-const WEEKLY_REST_MS = 36 * HOUR_MS;
 const OTHER_REST_DAYS_START_AT = "18:00";
 const INDEPENDENCE_DAY_STARTS_AT = "20:00";
 

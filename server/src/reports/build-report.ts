@@ -5,7 +5,7 @@ import type { Db } from "../db/database.ts";
 import { findMember } from "../members/find-member.ts";
 import { byName } from "../members/list-staff.ts";
 import type { Services } from "../services.ts";
-import { differencesBetween, totalsOf } from "./differences.ts";
+import { differencesBetween, totalsOf, type MonthFigures } from "./differences.ts";
 import { detailsOf } from "./member-details.ts";
 import { readMonth, shiftsOfMonth, type DatedMember, type MonthRecords } from "./read-month.ts";
 import { findLastVersion, recordVersion } from "./versions.ts";
@@ -32,11 +32,12 @@ export async function exportReport(
     readMonth(snapshot, author.workplaceId, month),
   );
   const report = reportOnStaff(records);
-  return { ...report, version: await recordVersion(db, report, author, clock.now()) };
+  const madeAt = clock.now();
+  return { ...report, madeAt, version: await recordVersion(db, report, author, madeAt) };
 }
 
 export async function buildMemberReport(
-  db: Db,
+  { db, clock }: Services,
   memberId: string,
   month: string,
 ): Promise<FullReport> {
@@ -44,7 +45,7 @@ export async function buildMemberReport(
   const records = await atOneMoment(db, (snapshot) =>
     readMonth(snapshot, member.workplaceId, month, memberId),
   );
-  return reportOn([member], records);
+  return { ...reportOn([member], records), madeAt: clock.now(), version: null };
 }
 
 /** Or an approval between two queries could leave a shift out of both the totals and the warnings. */
@@ -52,7 +53,7 @@ function atOneMoment<Result>(db: Db, read: (snapshot: Db) => Promise<Result>): P
   return db.transaction().setIsolationLevel("repeatable read").execute(read);
 }
 
-function reportOnStaff(records: MonthRecords): FullReport {
+function reportOnStaff(records: MonthRecords): MonthFigures {
   const listed = records.members.filter((member) => isListed(records, member));
   return reportOn(listed.toSorted(byName), records);
 }
@@ -63,7 +64,7 @@ function isListed(records: MonthRecords, { id, role, status, createdAt }: DatedM
   return wasEmployee || shiftsOfMonth(records, id).length > 0;
 }
 
-function reportOn(people: Member[], records: MonthRecords): FullReport {
+function reportOn(people: Member[], records: MonthRecords): MonthFigures {
   const { month, workplace, warnings, rulesIn } = records;
   const members = people.map((member) => detailsOf(records, member));
   const minutesByRate = sumByRate(members);
@@ -76,6 +77,5 @@ function reportOn(people: Member[], records: MonthRecords): FullReport {
     minutes: minutesAtAllRates(minutesByRate),
     minutesByRate,
     warnings,
-    version: null,
   };
 }

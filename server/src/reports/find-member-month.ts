@@ -17,7 +17,7 @@ export async function findMemberMonth(
   const records = await readMonth(db, member.workplaceId, month, memberId);
   const workDays = ratedDaysOf(records, memberId);
   return {
-    ...detailsOf(records, member),
+    ...detailsOf(records, member, workDays),
     days: datesOfMonth(month).map((date) => calendarDay(date, workDays)),
     shifts: shiftsOfMonth(records, memberId).toReversed(),
   };
@@ -26,9 +26,7 @@ export async function findMemberMonth(
 /** A shift shows on the date on which it started, even if its work day began the day before. */
 function calendarDay(date: string, workDays: RatedDay[]): ReportDay {
   const shifts = workDays.flatMap((day) => day.shifts).filter((shift) => shift.date === date);
-  const notices = workDays
-    .filter((day) => day.shifts[0]?.date === date)
-    .flatMap((day) => day.notices);
+  const notices = workDays.filter((day) => day.date === date).flatMap((day) => day.notices);
   return {
     date,
     holiday: holidayOn(date),

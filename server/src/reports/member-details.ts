@@ -9,9 +9,12 @@ import { isClosed } from "../shifts/closed-shifts.ts";
 import { shiftsOfMonth, type MonthRecords } from "./read-month.ts";
 import { notesOn } from "./shift-notes.ts";
 
-export function detailsOf(records: MonthRecords, member: Member): MemberDetails {
+export function detailsOf(
+  records: MonthRecords,
+  member: Member,
+  ratedDays = ratedDaysOf(records, member.id),
+): MemberDetails {
   const { id: memberId, displayName, payrollNumber } = member;
-  const ratedDays = ratedDaysOf(records, memberId);
   const workDays = ratedDays.map(reportDayOf);
   const minutesByRate = sumByRate(workDays);
   const startDates = ratedDays.flatMap((day) => day.shifts).map((shift) => shift.date);
@@ -37,12 +40,12 @@ export function ratedDaysOf(records: MonthRecords, memberId: string): RatedDay[]
     almanac,
     rulesIn: (each) => records.rulesIn(each, memberId),
   });
-  return days
-    .map((day) => ({
-      ...day,
-      shifts: day.shifts.filter(({ date }) => monthOfDate(date) === month),
-    }))
-    .filter((day) => day.shifts.length > 0);
+  return days.map((day) => partIn(month, day)).filter((day) => day.shifts.length > 0);
+}
+
+function partIn(month: string, day: RatedDay): RatedDay {
+  const shifts = day.shifts.filter(({ date }) => monthOfDate(date) === month);
+  return { ...day, shifts, notices: monthOfDate(day.date) === month ? day.notices : [] };
 }
 
 function reportDayOf({ date, holiday, notices, shifts }: RatedDay): ReportDay {

@@ -25,6 +25,6 @@ export function addReportRoutes(server: Server, services: Services): void {
   server.route({
     ...reportsApi.getMemberReport,
     config: { access: { record: "member", allow: ["owner", "manager"] } },
-    handler: ({ params }) => buildMemberReport(db, params.id, params.month),
+    handler: ({ params }) => buildMemberReport(services, params.id, params.month),
   });
 }

@@ -1,8 +1,13 @@
-import type { FullReport, Version } from "@staff-clock/core/api/reports";
+import type { Version } from "@staff-clock/core/api/reports";
 import type { Db } from "../db/database.ts";
 import type { MemberRecord } from "../members/find-member.ts";
 import { lockWorkplace } from "../workplaces/lock-workplace.ts";
-import { differencesBetween, totalsOf, type ExportedTotals } from "./differences.ts";
+import {
+  differencesBetween,
+  totalsOf,
+  type ExportedTotals,
+  type MonthFigures,
+} from "./differences.ts";
 
 export async function findLastVersion(
   db: Db,
@@ -22,7 +27,7 @@ export async function findLastVersion(
 /** An unchanged month gets its last version again. */
 export function recordVersion(
   db: Db,
-  report: FullReport,
+  report: MonthFigures,
   author: MemberRecord,
   createdAt: Date,
 ): Promise<Version> {

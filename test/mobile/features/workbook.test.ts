@@ -150,3 +150,18 @@ test("an empty month is a valid file with all four sheets", async () => {
     "Warnings and rules",
   ]);
 });
+
+test("a file made before the month is over says so", async () => {
+  const rows = (await exportOctober(await aCafe())).rowsOf("Warnings and rules");
+
+  expect(rows.map((row) => row.Details)).toContain(
+    "The month was not over when this file was made",
+  );
+});
+
+test("every sheet prints one page wide", async () => {
+  const { sheets } = await exportOctober(await aCafe());
+
+  for (const { pageSetup } of sheets)
+    expect(pageSetup).toMatchObject({ fitToPage: true, fitToHeight: 0 });
+});

@@ -61,3 +61,11 @@ test("racing exports of a changed month are one version, each with the differenc
   const second = { version: { number: 2, differences: [{ minutes: 60 }] } };
   expect(files).toMatchObject([second, second]);
 });
+
+test("a new payroll number is a difference that says so", async () => {
+  const { cafe, manager, dana } = await anExportedMonth();
+
+  await ok(manager.change(dana, { payrollNumber: "77" }));
+
+  expect((await cafe.report()).changesSinceExport).toMatchObject([{ isNameOrNumberNew: true }]);
+});

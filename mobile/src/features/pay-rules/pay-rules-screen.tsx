@@ -1,9 +1,16 @@
-import { payRulesApi, payRulesSchema, type PayRules } from "@staff-clock/core/api/pay-rules";
+import {
+  payRulesApi,
+  payRulesSchema,
+  WEEKLY_REST_MS,
+  type PayRules,
+} from "@staff-clock/core/api/pay-rules";
 import { timeOf } from "@staff-clock/core/calendar";
+import { addMs } from "@staff-clock/core/time";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useRead } from "../../api/use-api.ts";
 import { useServices } from "../../services-context.ts";
+import { Banner } from "../../ui/banner.tsx";
 import { Choice } from "../../ui/choice.tsx";
 import { Card } from "../../ui/layout.tsx";
 import { PickerButton } from "../../ui/picker-button.tsx";
@@ -13,6 +20,7 @@ import { useFormat, useMembership } from "../workplace/membership.ts";
 import { FromMonthScreen } from "./from-month-screen.tsx";
 
 const USUAL_FIXED_START = "16:00";
+const ANY_FRIDAY = "2027-01-01";
 
 interface Props {
   rules: PayRules;
@@ -102,7 +110,12 @@ function FridayTime({
   time: string;
   onChange: (time: string) => void;
 }): ReactNode {
-  const label = useTranslation().t("payRules.fridayTime");
+  const { t } = useTranslation();
+  const { weekday } = useFormat();
+  const label = t("payRules.fridayTime");
+  const start = new Date(`${ANY_FRIDAY}T${time}Z`);
+  const end = addMs(start, WEEKLY_REST_MS);
+  const until = `${weekday(end.getUTCDay())} ${timeOf(end, "UTC")}`;
   const { TimePicker } = useServices().device;
   const [isPicking, setPicking] = useState(false);
 
@@ -119,11 +132,16 @@ function FridayTime({
         value={time}
         onPress={() => setPicking(true)}
       />
+      <Banner
+        tone="attention"
+        title={t("payRules.restUntil", { until })}
+        detail={t("payRules.outsideRest")}
+      />
       {isPicking && (
         <TimePicker
           mode="time"
           label={label}
-          value={new Date(`2000-01-07T${time}Z`)}
+          value={start}
           onPick={pick}
           onCancel={() => setPicking(false)}
         />

@@ -9,7 +9,7 @@ const LEFT_TO_RIGHT_MARK = "\u200E";
 /** A line for each figure that moved, such as "Hours: +1.50". */
 export function describeDifference(
   t: TFunction,
-  { minutes, daysWorked, minutesByRate }: Difference,
+  { minutes, daysWorked, minutesByRate, isNameOrNumberNew }: Difference,
 ): string {
   const figures = [
     { label: t("workbook.hours"), value: minutes, show: formatHours },
@@ -26,5 +26,6 @@ export function describeDifference(
       ({ label, value, show }) =>
         `${label}: ${LEFT_TO_RIGHT_MARK}${value > 0 ? "+" : ""}${show(value)}`,
     );
+  if (isNameOrNumberNew) parts.push(t("report.newNameOrNumber"));
   return parts.join("\n") || t("report.onlyDetails");
 }

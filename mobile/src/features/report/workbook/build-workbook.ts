@@ -3,7 +3,8 @@ import type { i18n as I18n } from "i18next";
 import writeXlsxFile from "write-excel-file/universal-single-thread";
 import type { SharedFile } from "../../../device/device.ts";
 import { languageOf } from "../../../i18n/i18n.ts";
-import { layOut, RIGHT_TO_LEFT_CELLS } from "./lay-out.ts";
+import { ONE_PAGE_WIDE, RIGHT_TO_LEFT_CELLS } from "./file-features.ts";
+import { layOut } from "./lay-out.ts";
 import { shiftsTable } from "./shifts-table.ts";
 import { totalsTable } from "./totals-table.ts";
 import { warningsTable } from "./warnings-table.ts";
@@ -18,7 +19,7 @@ const MAX_NAME_CHARACTERS = 50;
 export async function buildWorkbook(report: FullReport, i18n: I18n): Promise<SharedFile> {
   const isHebrew = languageOf(i18n) === "he";
   const sheets = TABLES.map((table) => layOut(table(report, i18n.t), isHebrew));
-  const features = isHebrew ? [RIGHT_TO_LEFT_CELLS] : [];
+  const features = isHebrew ? [ONE_PAGE_WIDE, RIGHT_TO_LEFT_CELLS] : [ONE_PAGE_WIDE];
   const bytes = await writeXlsxFile(sheets, { ...FONT, features }).toArrayBuffer();
   return { name: fileNameOf(report), mimeType: MIME_TYPE, bytes: new Uint8Array(bytes) };
 }

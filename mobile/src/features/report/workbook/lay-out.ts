@@ -1,9 +1,4 @@
-import type {
-  CellObject,
-  Feature,
-  FileContent,
-  Sheet,
-} from "write-excel-file/universal-single-thread";
+import type { CellObject, FileContent, Sheet } from "write-excel-file/universal-single-thread";
 import type { Table } from "./table.ts";
 
 // Widths are in characters, and heights in points.
@@ -16,17 +11,6 @@ interface Column {
   width: number;
   align: "left" | "right";
 }
-
-/** Without it, LibreOffice reads Hebrew cells left to right and misplaces their punctuation. */
-export const RIGHT_TO_LEFT_CELLS: Feature<FileContent | string> = {
-  files: {
-    transform: {
-      "xl/styles.xml": {
-        transform: (xml) => xml.replaceAll("<alignment ", '<alignment readingOrder="2" '),
-      },
-    },
-  },
-};
 
 export function layOut({ name, rows }: Table, rightToLeft: boolean): Sheet<FileContent> {
   const [header = []] = rows;

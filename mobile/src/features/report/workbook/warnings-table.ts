@@ -1,5 +1,5 @@
 import type { FullReport } from "@staff-clock/core/api/reports";
-import { WEEKDAYS } from "@staff-clock/core/calendar";
+import { monthOf, WEEKDAYS } from "@staff-clock/core/calendar";
 import type { TFunction } from "i18next";
 import { createFormat } from "../../../i18n/format.ts";
 import { describeDifference } from "../describe-difference.ts";
@@ -42,29 +42,28 @@ export function warningsTable(report: FullReport, t: TFunction): Table {
   return { name: t("workbook.warnings"), rows: [header, ...rows] };
 }
 
-function versionLines({ version, workplaceName, month }: FullReport, t: TFunction): Line[] {
-  if (!version) return [];
+function versionLines(report: FullReport, t: TFunction): Line[] {
+  const { version, workplaceName, month, madeAt } = report;
+  const details = `${workplaceName}\n${month}`;
+  if (!version) return [{ topic: t("workbook.personalCopy"), at: madeAt, details }];
+
   const { number, authorName: name, createdAt: at } = version;
   const differences = version.differences.map((difference) => ({
     topic: t("workbook.changedSince", { number: number - 1 }),
     name: difference.displayName,
     details: describeDifference(t, difference),
   }));
-  return [
-    { topic: t("workbook.version", { number }), name, at, details: `${workplaceName}\n${month}` },
-    ...differences,
-  ];
+  return [{ topic: t("workbook.version", { number }), name, at, details }, ...differences];
 }
 
-function warningLines({ warnings }: FullReport, t: TFunction): Line[] {
+function warningLines({ warnings, month, madeAt, timezone }: FullReport, t: TFunction): Line[] {
   const topic = t("workbook.warning");
-  if (warnings.length === 0) return [{ topic: t("workbook.noWarnings"), details: "" }];
-  return warnings.map(({ displayName: name, at, kind }) => ({
-    topic,
-    name,
-    at,
-    details: t(`workbook.warned.${kind}`),
-  }));
+  const lines: Line[] = warnings.map(({ displayName: name, at, kind }) => {
+    return { topic, name, at, details: t(`workbook.warned.${kind}`) };
+  });
+  if (monthOf(madeAt, timezone) <= month)
+    lines.push({ topic, at: madeAt, details: t("workbook.notOver") });
+  return lines.length > 0 ? lines : [{ topic: t("workbook.noWarnings"), details: "" }];
 }
 
 function settingLines({ payRules, members, timezone }: FullReport, t: TFunction): Line[] {

@@ -1,4 +1,4 @@
-import type { FullReport } from "@staff-clock/core/api/reports";
+import type { FullReport, LegalNotice } from "@staff-clock/core/api/reports";
 import { weekdayOf } from "@staff-clock/core/calendar";
 import { minutesAtAllRates } from "@staff-clock/core/rates";
 import type { TFunction } from "i18next";
@@ -8,10 +8,12 @@ import { headerRow, rateCells, rateTitles, type Table } from "./table.ts";
 
 const COLUMNS = ["employee", "date", "weekday", "holiday", "hours"] as const;
 
-export function workDaysTable({ members, timezone }: FullReport, t: TFunction): Table {
+export function workDaysTable({ month, members, timezone }: FullReport, t: TFunction): Table {
   const format = createFormat(t, timezone);
   const titles = COLUMNS.map((column) => t(`workbook.${column}`));
   const header = headerRow([...titles, ...rateTitles(t), t("workbook.notes")]);
+  const describe = (notices: LegalNotice[]): string =>
+    notices.map((notice) => t(`legal.${notice}`)).join("; ");
   const rows = members.flatMap(({ displayName, workDays }) =>
     workDays.map(({ date, holiday, minutesByRate, notices }) => [
       textCell(displayName),
@@ -20,7 +22,7 @@ export function workDaysTable({ members, timezone }: FullReport, t: TFunction): 
       textCell(holiday ? t(`holidays.${holiday}`) : ""),
       hoursCell(minutesAtAllRates(minutesByRate)),
       ...rateCells(minutesByRate),
-      textCell(notices.map((notice) => t(`legal.${notice}`)).join("; ")),
+      textCell(date.startsWith(month) ? describe(notices) : t("workbook.continues")),
     ]),
   );
   return { name: t("workbook.workDays"), rows: [header, ...rows] };
