@@ -7,7 +7,10 @@ export interface PhoneTimes {
   /** Two readings of the phone's clock: when it happened, and when this attempt was sent. */
   deviceTime: Date;
   sentAt: Date;
-  /** How far the server's clock was ahead of the phone's, as last seen before it happened. */
+  /**
+   * How far the server's clock was ahead of the phone's, as last seen before it happened.
+   * Given only for a scan that has waited.
+   */
   serverAheadMs?: number;
 }
 
@@ -24,9 +27,7 @@ export function timeScan({ deviceTime, sentAt, serverAheadMs }: PhoneTimes, now:
   const asShownOnPhone = serverAheadMs === undefined ? byAge : addMs(deviceTime, serverAheadMs);
 
   // If the two disagree, the clock was set while the scan waited, and its age means nothing.
-  const hasWaited = ageMs < 0 || ageMs > LATE_AFTER_MS;
-  const clockMoved =
-    hasWaited && Math.abs(msBetween(byAge, asShownOnPhone)) > CLOCK_DRIFT_ALLOWED_MS;
+  const clockMoved = Math.abs(msBetween(byAge, asShownOnPhone)) > CLOCK_DRIFT_ALLOWED_MS;
 
   const scannedAt = between1970And(now, clockMoved ? asShownOnPhone : byAge);
   return { scannedAt, clockMoved, late: isLate(scannedAt, now) };

@@ -63,6 +63,7 @@ export function createOutbox(
   const queue = createQueue(outboxStore);
   const lastVerdict = createStore<AnsweredScan | null>(() => null);
   const flush = createSender(clock, () => waiting()[0], send);
+  let liveScanId: string | null = null;
 
   function entries(): Entry[] {
     return queue.store.getState().filter(({ userId }) => userId === session.current()?.userId);
@@ -90,7 +91,9 @@ export function createOutbox(
 
   async function submit(scan: StoredScan): Promise<Verdict | null> {
     await queue.put(scan);
+    liveScanId = scan.id;
     await atMost(PATIENCE_MS, clock, flush());
+    liveScanId = null;
     const last = lastVerdict.getState();
     return last?.scanId === scan.id ? last.verdict : null;
   }
@@ -98,8 +101,14 @@ export function createOutbox(
   async function send(entry: Waiting): Promise<void> {
     const parts = { api, clock, queue, lastKnown };
     if (entry.kind !== "scan") await sendLocationNews(parts, entry);
-    else lastVerdict.setState({ scanId: entry.id, verdict: await sendScan(parts, entry) });
+    else lastVerdict.setState({ scanId: entry.id, verdict: await sendScan(parts, asSent(entry)) });
     if (waiting().length === 0) onEmptied();
+  }
+
+  // The clock cannot have been set since a live scan, so the server has nothing to check. Only the
+  // phone knows which is live: a clock that was set back makes an old scan look new.
+  function asSent(scan: StoredScan): StoredScan {
+    return scan.id === liveScanId ? { ...scan, serverAheadMs: undefined } : scan;
   }
 
   const { store, load, remove: dismiss } = queue;

@@ -135,8 +135,9 @@ test.each([
 });
 
 test("no request carries coordinates", async () => {
-  const { phone, world, leaveAt } = await aWatchedShift();
+  const { phone, world, leaveAt } = await aWatchedShift({ online: false });
 
+  await phone.reconnectAt(at("08:02"));
   await leaveAt("08:03");
   await phone.scanAt(at("16:00"), "out");
 

@@ -237,3 +237,12 @@ test("a live scan counts, even just after the phone's clock was set", async () =
 
   expect((await phone.scanAt(at("08:00"), "in")).outcome).toBe("clocked_in");
 });
+
+test("a waiting scan does not pass as live when the clock is set back by as long as it waited", async () => {
+  const { cafe, phone, world } = await anOfflineScanIn();
+  world.clockOffMs = -2 * HOUR_MS;
+
+  await phone.reconnectAt(at("11:00:30"));
+
+  expect((await cafe.approvals()).requests).toMatchObject([{ proposedStart: iso("09:00") }]);
+});
