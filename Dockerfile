@@ -13,4 +13,4 @@ COPY server/src server/src
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]
-CMD ["node", "server/src/main.ts"]
+CMD ["npm", "start"]

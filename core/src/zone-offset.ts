@@ -1,7 +1,8 @@
 import { IANAZone } from "luxon";
 import { DAY_MS } from "./time.ts";
 
-const offsetsAtUtcMidnight = new Map<string, number>();
+/** By zone, then by the number of days since 1970. */
+const offsetsAtUtcMidnight: Record<string, Map<number, number>> = {};
 
 /**
  * The zone's offset from UTC in minutes. Asking Intl is slow and a report asks thousands of times,
@@ -15,11 +16,8 @@ export function zoneOffset(instant: Date, zone: string): number {
 }
 
 function offsetAtUtcMidnight(day: number, zone: string): number {
-  const key = `${zone} ${day}`;
-  const known = offsetsAtUtcMidnight.get(key);
-  if (known !== undefined) return known;
-
-  const offset = IANAZone.create(zone).offset(day * DAY_MS);
-  offsetsAtUtcMidnight.set(key, offset);
+  const known = (offsetsAtUtcMidnight[zone] ??= new Map<number, number>());
+  const offset = known.get(day) ?? IANAZone.create(zone).offset(day * DAY_MS);
+  known.set(day, offset);
   return offset;
 }

@@ -1,6 +1,9 @@
+import { memoize } from "es-toolkit";
 import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryResult } from "kysely";
 import { hash } from "node:crypto";
 import type pg from "pg";
+
+const nameOf = memoize((text: string) => hash("sha1", text));
 
 /**
  * Names each statement after its text, which makes PostgreSQL plan it once per connection.
@@ -21,7 +24,7 @@ function preparingClient(client: pg.PoolClient): PostgresPoolClient {
     if (typeof text !== "string") throw new Error("Cursors are not supported.");
     // A migration has no values, and its several statements cannot be prepared as one.
     if (values.length === 0) return client.query(text);
-    return client.query({ name: hash("sha1", text), text }, [...values]);
+    return client.query({ name: nameOf(text), text }, [...values]);
   }
 
   return { query, release: (destroy) => client.release(destroy) };

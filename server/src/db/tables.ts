@@ -4,7 +4,7 @@ import type { MemberPayRules } from "@staff-clock/core/api/pay-rules";
 import type { Difference } from "@staff-clock/core/api/reports";
 import type { CorrectionRequest } from "@staff-clock/core/api/requests";
 import type { Intent, ScanReply } from "@staff-clock/core/api/scans";
-import type { ShiftStatus, TimeSource } from "@staff-clock/core/api/shifts";
+import type { Shift, ShiftStatus, TimeSource } from "@staff-clock/core/api/shifts";
 import type { Language } from "@staff-clock/core/language";
 import type { RefusalCode } from "@staff-clock/core/refusals";
 import type { Generated, JSONColumnType } from "kysely";
@@ -100,6 +100,7 @@ export interface Tables {
     remindedAt: Date | null;
     createdAt: Date;
   };
+  namedShifts: Shift;
   clockEvents: {
     id: Generated<string>;
     shiftId: string;

@@ -3,7 +3,7 @@ import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
 import { Refusal } from "@staff-clock/core/refusals";
 import { MINUTE_MS, SECOND_MS } from "@staff-clock/core/time";
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 import {
   serializerCompiler,
   validatorCompiler,
@@ -12,7 +12,7 @@ import {
 import type * as http from "node:http";
 import type { Services } from "../services.ts";
 import { enforceAccess } from "./access.ts";
-import { loggerOptions, type LogSettings } from "./logging.ts";
+import { loggerOptions, logReply, type LogSettings } from "./logging.ts";
 import { serveOpenApi } from "./open-api.ts";
 import { replyToError } from "./reply-to-error.ts";
 
@@ -41,6 +41,7 @@ export async function createHttpServer(
 ): Promise<Server> {
   const server = Fastify({
     logger: loggerOptions(log),
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -50,6 +51,7 @@ export async function createHttpServer(
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(replyToError);
+  server.addHook("onResponse", logReply);
   server.setNotFoundHandler(() => {
     throw new Refusal("not_found");
   });

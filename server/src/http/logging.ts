@@ -1,4 +1,4 @@
-import type { FastifyLoggerOptions } from "fastify";
+import type { FastifyLoggerOptions, FastifyReply, FastifyRequest } from "fastify";
 
 export type LogSettings = Pick<FastifyLoggerOptions, "level" | "stream">;
 
@@ -19,6 +19,11 @@ export function loggerOptions(settings: LogSettings): FastifyLoggerOptions {
       }),
     },
   };
+}
+
+/** One line for each request, where Fastify would write two. */
+export async function logReply(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  request.log.info({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
 }
 
 function withoutAddresses(text = ""): string {

@@ -4,9 +4,9 @@ import { dateOf, monthOf, periodOfMonth } from "@staff-clock/core/calendar";
 import { listMemberships } from "../account/find-account.ts";
 import type { Services } from "../services.ts";
 import { minutesWorked } from "../shifts/closed-shifts.ts";
-import { listRecentShifts, listShiftsIn } from "../shifts/find-shifts.ts";
+import { listShiftsIn } from "../shifts/find-shifts.ts";
 import { listTags } from "../tags/tags.ts";
-import { readEarlierScans } from "./scan-facts.ts";
+import { readRecentHistory } from "./recent-history.ts";
 
 export async function listClockStates(services: Services, userId: string): Promise<ClockStates> {
   const memberships = await listMemberships(services.db, userId);
@@ -18,10 +18,9 @@ async function findState(services: Services, member: Membership): Promise<ClockS
   const { db, clock } = services;
   const { id: workplaceId, timezone } = member.workplace;
   const now = clock.now();
-  const [tags, { lastClockedAt }, recentShifts, monthShifts] = await Promise.all([
+  const [tags, { lastClockedAt, recentShifts }, monthShifts] = await Promise.all([
     member.status === "active" ? listTags(services, workplaceId) : [],
-    readEarlierScans(db, member.id, now),
-    listRecentShifts(db, { memberId: member.id, workplaceId }),
+    readRecentHistory(db, { memberId: member.id, workplaceId }, now),
     listShiftsIn(db, periodOfMonth(monthOf(now, timezone), timezone), { memberId: member.id }),
   ]);
 

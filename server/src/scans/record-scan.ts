@@ -9,7 +9,8 @@ import type { Locked } from "../members/under-lock.ts";
 import type { Services } from "../services.ts";
 import { clockIn, clockOut, type Effect } from "./clocking.ts";
 import { holdScan } from "./hold-scan.ts";
-import { lockScanner, readScanFacts, type ArrivedScan, type PlacedScan } from "./scan-facts.ts";
+import { readRecentHistory } from "./recent-history.ts";
+import { lockScanner, type ArrivedScan, type PlacedScan } from "./scan-facts.ts";
 import { findFirstVerdict, isSecondVerdict, verdictWrite, type Verdict } from "./verdicts.ts";
 
 export async function recordScan(
@@ -45,7 +46,7 @@ async function judge(transaction: Db, jobs: PgBoss, scan: ArrivedScan): Promise<
     now: scan.serverTime,
     owner: { workplaceId, memberId, displayName },
   };
-  const facts = await readScanFacts(transaction, scanner, scan.scannedAt);
+  const facts = { ...scanner, ...(await readRecentHistory(transaction, scanner, scan.scannedAt)) };
   return carryOut(locked, { ...scan, memberId, tagId }, decideScan(scan, facts, locked.now));
 }
 

@@ -45,6 +45,13 @@ create index on shifts (workplace_id, start_at);
 create index on shifts (workplace_id) where status = 'pending_exit';
 create index on shifts (member_id) where status = 'pending_exit';
 
+-- A shift as the API gives it.
+create view named_shifts as
+select shifts.id, shifts.workplace_id, member_id, distinct_name as display_name, shifts.status,
+  start_at, start_source, start_synced_late, end_at, end_source, end_synced_late,
+  claimed_end_at, left_area_at
+from shifts join members on members.id = member_id;
+
 create table clock_events (
   id uuid primary key default gen_random_uuid(),
   shift_id uuid not null references shifts on delete cascade,
