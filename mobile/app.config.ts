@@ -23,6 +23,11 @@ const settingsSchema = z
 const { data: settings, error } = settingsSchema.safeParse(process.env);
 if (error) throw new Error(z.prettifyError(error));
 
+// As in src/ui/theme.ts, which only React Native can load.
+const GREEN = "#1B5E43";
+const PAPER = "#F6F1E7";
+const DARK_PAPER = "#171512";
+
 // Unless it selects this application, an iPhone reads NTAG 424 tags as empty.
 const NDEF_APPLICATION_ID = "D2760000850101";
 
@@ -49,6 +54,7 @@ const config: ExpoConfig = {
   version: "1.0.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
+  icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   locales: { en: { ios: ENGLISH_PROMPTS }, he: { ios: HEBREW_PROMPTS } },
   extra: { serverUrl: settings.SERVER_URL, eas: { projectId: settings.EAS_PROJECT_ID } },
@@ -60,6 +66,11 @@ const config: ExpoConfig = {
     package: settings.APP_ID,
     googleServicesFile: settings.GOOGLE_SERVICES_JSON,
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: GREEN,
+    },
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -67,9 +78,18 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-background-task",
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: GREEN }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 180,
+        backgroundColor: PAPER,
+        dark: { image: "./assets/splash-dark.png", backgroundColor: DARK_PAPER },
+      },
+    ],
     // Android's views ignore a right-to-left `direction` style unless supportsRTL is on.
     ["expo-localization", { supportsRTL: true, supportedLocales: ["en", "he"] }],
     ["expo-secure-store", { faceIDPermission: false }],

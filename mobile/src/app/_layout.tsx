@@ -1,1 +1,2 @@
 export { RootLayout as default } from "../navigation/root-layout.tsx";
+export { ErrorBoundary } from "../navigation/error-boundary.tsx";

@@ -561,4 +561,9 @@ export const en = {
     restUntil: "The rest then ends {{until}}",
     outsideRest: "It should cover all of Shabbat: hours outside it earn no premium.",
   },
+  crash: {
+    title: "Something went wrong",
+    hint: "Your scans and shifts are safe.",
+    goHome: "Back to the start",
+  },
 };

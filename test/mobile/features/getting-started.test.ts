@@ -174,3 +174,17 @@ describe("invites", () => {
     expect(await see("Hi, Dana")).toBeOnTheScreen();
   });
 });
+
+test("a screen that crashes offers a way back to the start", async () => {
+  const server = await aServer();
+  const { device } = await aPhone(server, await aUser(server));
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  device.AreaMap = () => {
+    throw new Error("The map crashed.");
+  };
+  await press(/Create a workplace/);
+
+  await press("Back to the start");
+
+  expect(await see("Welcome")).toBeOnTheScreen();
+});
