@@ -6,7 +6,7 @@ import { checkShiftTimes } from "./shift-times.ts";
 import { DAY_MS, dropSeconds, HOUR_MS, MINUTE_MS, msBetween } from "./time.ts";
 
 export const DEBOUNCE_MS = MINUTE_MS;
-export const MAX_SCAN_AGE_MS = DAY_MS;
+const MAX_SCAN_AGE_MS = DAY_MS;
 export const DOUBTFUL_AFTER_START_MS = 12 * HOUR_MS;
 const DOUBTFUL_AFTER_LEAVING_MS = HOUR_MS;
 

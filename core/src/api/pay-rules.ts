@@ -18,7 +18,6 @@ export const payRulesSchema = z.object({
 export type PayRules = z.infer<typeof payRulesSchema>;
 
 export const restDaySchema = z.literal([6, 5, 0], BAD_SETTING);
-export type RestDay = z.infer<typeof restDaySchema>;
 
 const memberPayRulesSchema = payRulesSchema.extend({ restDay: restDaySchema });
 export type MemberPayRules = z.infer<typeof memberPayRulesSchema>;

@@ -17,7 +17,7 @@ const scanSchema = z.object({
   intent: intentSchema,
   deviceTime: instantSchema,
   sentAt: instantSchema,
-  /** How far the server's clock was ahead of the phone's, as last seen before the scan. */
+  /** Only for a scan that has waited: how far the server's clock was ahead when it was made. */
   serverAheadMs: z.number().min(-CENTURIES_MS).max(CENTURIES_MS).optional(),
 });
 export type Scan = z.infer<typeof scanSchema>;

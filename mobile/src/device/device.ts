@@ -133,7 +133,7 @@ export interface Sharing {
   shareFile: (file: SharedFile) => Promise<void>;
 }
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   confirmLabel: string;
