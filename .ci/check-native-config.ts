@@ -7,9 +7,9 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs"
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
+import { STORE_SETTINGS } from "./store-settings.ts";
 
 const ROOT = path.join(import.meta.dirname, "..");
-const MAPS_KEY = "maps-key-for-this-check";
 const PROMPTS = [
   "NFCReaderUsageDescription",
   "NSLocationAlwaysAndWhenInUseUsageDescription",
@@ -91,7 +91,7 @@ await test("Android lets views run right to left", () => {
 
 await test("Android has the Google Maps key", () => {
   const key = Manifest.getMainApplicationMetaDataValue(android, "com.google.android.geo.API_KEY");
-  assert.equal(key, MAPS_KEY);
+  assert.equal(key, STORE_SETTINGS.GOOGLE_MAPS_ANDROID_KEY);
 });
 
 function prebuild(): void {
@@ -102,7 +102,7 @@ function prebuild(): void {
   symlinkSync(path.join(ROOT, "node_modules"), path.join(scratch, "node_modules"));
   execFileSync("npx", ["expo", "prebuild", "--no-install"], {
     cwd: scratch,
-    env: { ...process.env, GOOGLE_MAPS_ANDROID_KEY: MAPS_KEY },
+    env: { ...process.env, ...STORE_SETTINGS },
     stdio: "inherit",
   });
 }

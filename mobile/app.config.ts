@@ -1,26 +1,27 @@
 import type { ExpoConfig } from "expo/config";
 import * as z from "zod";
 
-const settingsSchema = z
-  .object({
-    SERVER_URL: z.url({ protocol: /^https?$/ }).optional(),
-    APP_ID: z.string().default("com.example.staffclock"),
-    EAS_PROJECT_ID: z.string().optional(),
-    GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
-    /** The path of Firebase's google-services.json, without which Android gets no push token. */
-    GOOGLE_SERVICES_JSON: z.string().optional(),
-    // EAS sets these two while it builds.
-    EAS_BUILD_PROFILE: z.string().optional(),
-    EAS_BUILD_PLATFORM: z.string().optional(),
-  })
-  .refine((env) => env.EAS_BUILD_PROFILE !== "production" || env.SERVER_URL?.startsWith("https:"), {
-    error: "A store build needs an https SERVER_URL.",
-  })
-  .refine((env) => env.EAS_BUILD_PLATFORM !== "android" || env.GOOGLE_MAPS_ANDROID_KEY, {
-    error: "An Android build needs GOOGLE_MAPS_ANDROID_KEY, or its map crashes.",
-  });
+const developmentSchema = z.object({
+  SERVER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  APP_ID: z.string().default("com.example.staffclock"),
+  EAS_PROJECT_ID: z.string().optional(),
+  GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
+  GOOGLE_SERVICES_JSON: z.string().optional(),
+});
 
-const { data: settings, error } = settingsSchema.safeParse(process.env);
+const needed = z.string("A store build needs this. Otherwise set APP_VARIANT=development.").min(1);
+const storeSchema = developmentSchema.extend({
+  SERVER_URL: needed.pipe(z.url({ protocol: /^https$/, error: "A store build needs https." })),
+  APP_ID: needed,
+  EAS_PROJECT_ID: needed,
+  // Android's map crashes without it.
+  GOOGLE_MAPS_ANDROID_KEY: needed,
+  // The path of a secret file, which exists only on the machine that builds for Android.
+  GOOGLE_SERVICES_JSON: process.env.EAS_BUILD_PLATFORM === "android" ? needed : needed.optional(),
+});
+
+const schema = process.env.APP_VARIANT === "development" ? developmentSchema : storeSchema;
+const { data: settings, error } = schema.safeParse(process.env);
 if (error) throw new Error(z.prettifyError(error));
 
 // As in src/ui/theme.ts, which only React Native can load.
@@ -56,7 +57,10 @@ const config: ExpoConfig = {
   orientation: "portrait",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  locales: { en: { ios: ENGLISH_PROMPTS }, he: { ios: HEBREW_PROMPTS } },
+  locales: {
+    en: localeOf("Staff Clock", ENGLISH_PROMPTS),
+    he: localeOf("שעון נוכחות", HEBREW_PROMPTS),
+  },
   extra: { serverUrl: settings.SERVER_URL, eas: { projectId: settings.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: settings.APP_ID,
@@ -122,3 +126,7 @@ const config: ExpoConfig = {
 };
 
 export default config;
+
+function localeOf(name: string, prompts: typeof ENGLISH_PROMPTS): Record<string, object> {
+  return { ios: { ...prompts, CFBundleDisplayName: name }, android: { app_name: name } };
+}

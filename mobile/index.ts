@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { SplashScreen } from "expo-router";
 import { createElement } from "react";
 import { onAreaExit, onPeriodicWake } from "./src/background.ts";
 import { defineAreaExitTask } from "./src/device/native/geofence.ts";
@@ -13,4 +14,6 @@ const services = createServices(createNativeDevice());
 defineAreaExitTask((shiftId) => onAreaExit(services, shiftId));
 startPeriodicTask(() => onPeriodicWake(services));
 
+// StartUp hides it once there is a screen to show.
+void SplashScreen.preventAutoHideAsync();
 registerRootComponent(() => createElement(Root, { services }));

@@ -5,7 +5,7 @@ import { aServer, ok, requestsTo } from "./server.ts";
 export const TEL_AVIV = { lat: 32.0809, lng: 34.7806 };
 
 export function anEmail() {
-  return `${randomBytes(6).toString("hex")}@example.com`;
+  return `dana+${randomBytes(6).toString("hex")}@example.com`;
 }
 
 export function aUid() {

@@ -5,7 +5,7 @@ import { eventually } from "./eventually.ts";
 import { aDatabaseUrl, SECRET } from "./server.ts";
 import { anSmtpServer } from "./smtp.ts";
 
-/** What `npm start` runs, with exactly these settings. */
+/** The production entry point, with exactly these settings. */
 export function runServer(settings) {
   const child = spawn(process.execPath, ["server/src/main.ts"], { env: settings });
   let output = "";

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 import { parse, stringify } from "superjson";
 import type { KeyValueStore } from "../device/device.ts";
@@ -40,7 +40,12 @@ export async function keepOnDisk(queryClient: QueryClient, storage: KeyValueStor
   const cache = { queryClient, persister, buster: CACHE_FORMAT };
   // A copy that cannot be read is discarded, and fetched again.
   await Promise.allSettled([persistQueryClientRestore({ ...cache, maxAge: Infinity })]);
-  persistQueryClientSubscribe({ ...cache, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+  // Not the library's own subscription, which would save again at every event of every query.
+  queryClient.getQueryCache().subscribe((event) => {
+    const isNewReply = event.type === "updated" && event.action.type === "success";
+    if (!event.query.meta?.keptOffline || !(isNewReply || event.type === "removed")) return;
+    void persistQueryClientSave({ ...cache, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+  });
 
   // The default would drop a reply as soon as one refresh of it failed.
   function isKept({ meta, state }: Query): boolean {

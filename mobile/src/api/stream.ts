@@ -54,7 +54,7 @@ export function watchWorkplace({ network, clock }: Device, watch: Watch): Cancel
     cancelTimer?.();
     socket.removeEventListener("message", hear);
     socket.removeEventListener("close", reconnect);
-    socket.close();
+    hangUp(socket);
   }
 
   function setTimer(ms: number, run: () => void): void {
@@ -64,4 +64,10 @@ export function watchWorkplace({ network, clock }: Device, watch: Watch): Cancel
 
   connect();
   return disconnect;
+}
+
+function hangUp(socket: WebSocket): void {
+  socket.close();
+  // Android ignores a close that comes during the handshake.
+  socket.addEventListener("open", () => socket.close());
 }

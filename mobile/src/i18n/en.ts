@@ -90,7 +90,7 @@ export const en = {
     signIn: "Sign in",
     resend: "Send a new code",
     resent: "A new code is on its way.",
-    changeAddress: "Use another address",
+    checkMail: "Check your e-mail",
   },
   workplace: {
     welcome: "Welcome",

@@ -88,7 +88,7 @@ export const he: HebrewTexts = {
     signIn: "התחברות",
     resend: "שליחת קוד חדש",
     resent: "קוד חדש בדרך.",
-    changeAddress: "החלפת כתובת",
+    checkMail: "הקוד בדרך אליך",
   },
   workplace: {
     welcome: "טוב שבאת",

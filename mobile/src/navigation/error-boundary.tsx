@@ -1,5 +1,5 @@
-import { useRouter, type ErrorBoundaryProps } from "expo-router";
-import type { ReactNode } from "react";
+import { SplashScreen, useRouter, type ErrorBoundaryProps } from "expo-router";
+import { useEffect, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useServices } from "../services-context.ts";
 import { Button } from "../ui/button.tsx";
@@ -10,6 +10,7 @@ import { AppFrame } from "./app-frame.tsx";
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const { i18n } = useServices();
   const router = useRouter();
+  useEffect(() => SplashScreen.hide(), []);
 
   // Home, since the screen that failed would most likely fail again.
   function goHome(): void {

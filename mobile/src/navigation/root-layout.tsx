@@ -39,6 +39,9 @@ function Screens(): ReactNode {
           <Stack.Screen name={name} />
         </Stack.Protected>
       ))}
+      <Stack.Protected guard={!isSignedIn} redirectTo={home}>
+        <Stack.Screen name="enter-code" />
+      </Stack.Protected>
       <Stack.Protected guard={isSignedIn} redirectTo={home}>
         <Stack.Screen name="create-workplace" />
         <Stack.Screen name="join" />

@@ -1,3 +1,4 @@
+import { SplashScreen } from "expo-router";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../services-context.ts";
@@ -24,7 +25,12 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
     return device.onForegroundChange(readDisk);
   }, [device, readDisk]);
 
-  if (!hasFonts || disk === "reading") return null;
+  const isReady = hasFonts && disk !== "reading";
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
   if (disk === "failed") return <Failure message={t("common.storageFailed")} onRetry={readDisk} />;
   return children;
 }

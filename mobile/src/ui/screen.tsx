@@ -36,8 +36,9 @@ export function Screen({ place = "inner", footer, children, ...header }: Props):
     // The tab bar keeps clear of the home bar itself.
     paddingBottom: place === "tab" ? 0 : insets.bottom,
   };
+  // Not collapsable, or each change of aria-hidden would rebuild the native views inside it.
   return (
-    <Column fill aria-hidden={!isInView} style={frame}>
+    <Column fill collapsable={false} aria-hidden={!isInView} style={frame}>
       <Header {...header} place={place} />
       {/* On iOS the scroll view makes room for the keyboard by itself. */}
       <KeyboardAvoidingView
@@ -100,6 +101,7 @@ export function Scroll({ ref, refreshable, children }: ScrollProps): ReactNode {
       ref={ref}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
       contentContainerStyle={styles.content}
     >

@@ -43,6 +43,7 @@ export function TextField<Values extends FieldValues>({
         onBlur={onBlur}
         autoCorrect={kind === "words"}
         placeholderTextColor={colors.neutral}
+        cursorColor={colors.accent}
         maxFontSizeMultiplier={2}
         style={[styles.input, look, styles[kind === "words" ? direction : kind]]}
         {...inputProps}

@@ -13,8 +13,15 @@ export function createNetwork(): Network {
     fetch: (url, init) => fetch(url, init),
     openSocket: (url, protocols) => new WebSocket(url, protocols),
     onChange(listener) {
-      // Not isInternetReachable: the server may be on a local network that has no internet.
-      const subscription = addNetworkStateListener((state) => listener(state.isConnected ?? true));
+      let lastSeen = "";
+      const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+        // Android also reports each new estimate of the bandwidth.
+        const seen = [type, isConnected, isInternetReachable].join();
+        if (seen === lastSeen) return;
+        lastSeen = seen;
+        // Not isInternetReachable: the server may be on a local network that has no internet.
+        listener(isConnected ?? true);
+      });
       return () => subscription.remove();
     },
   };

@@ -1,4 +1,5 @@
 import { shiftsApi, type Shift } from "@staff-clock/core/api/shifts";
+import { oneAtATime } from "@staff-clock/core/one-at-a-time";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { watchWorkplace } from "../../api/stream.ts";
@@ -18,10 +19,12 @@ export function LiveUpdates({ workplaceId }: { workplaceId: string }): null {
     if (!token || !inForeground || !online) return undefined;
 
     const { queryKey } = apiQuery(api, shiftsApi.listOpen, { id: workplaceId });
+    // The list comes with every change in the workplace, so other screens may be stale too.
+    // In turn, or a rush of scans would keep cancelling their reads.
+    const refreshInTurn = oneAtATime(refresh);
     function onOpenShifts(shifts: Shift[]): void {
       queryClient.setQueryData(queryKey, shifts);
-      // The list comes with every change in the workplace, so other screens may be stale too.
-      void refresh();
+      void refreshInTurn();
     }
     // The server also hangs up on someone who is no longer a manager.
     const onDrop = (): void => void refresh();

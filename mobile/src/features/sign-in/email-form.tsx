@@ -9,16 +9,11 @@ import { TextField } from "../../ui/text-field.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useForm } from "../../ui/use-form.ts";
 
-interface Props {
-  email: string;
-  onSent: (email: string) => void;
-}
-
-export function EmailForm({ email, onSent }: Props): ReactNode {
+export function EmailForm({ onSent }: { onSent: (email: string) => void }): ReactNode {
   const { t, i18n } = useTranslation();
   const form = useForm({
     schema: authApi.requestCode.schema.body.pick({ email: true }),
-    start: { email },
+    start: { email: "" },
     async send(api, typed) {
       await api.call(authApi.requestCode, { body: { ...typed, language: languageOf(i18n) } });
       return typed.email;

@@ -1,16 +1,16 @@
-import { useState, type ReactNode } from "react";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconBadge } from "../../ui/icon.tsx";
 import { Column, Row } from "../../ui/layout.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
 import { Text } from "../../ui/text.tsx";
 import { LanguageChoice } from "../settings/language-choice.tsx";
-import { CodeForm } from "./code-form.tsx";
 import { EmailForm } from "./email-form.tsx";
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
-  const [{ email, isCodeSent }, setStep] = useState({ email: "", isCodeSent: false });
+  const router = useRouter();
   return (
     <Screen title={t("appName")} place="alone">
       <Scroll>
@@ -18,11 +18,9 @@ export function SignInScreen(): ReactNode {
           <IconBadge name="radio-outline" size={64} />
           <Text color="neutral">{t("signIn.promise")}</Text>
         </Row>
-        {isCodeSent ? (
-          <CodeForm email={email} onChangeAddress={() => setStep({ email, isCodeSent: false })} />
-        ) : (
-          <EmailForm email={email} onSent={(to) => setStep({ email: to, isCodeSent: true })} />
-        )}
+        <EmailForm
+          onSent={(email) => router.navigate({ pathname: "/enter-code", params: { email } })}
+        />
         <Column fill />
         <LanguageChoice />
       </Scroll>

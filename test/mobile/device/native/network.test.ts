@@ -27,6 +27,17 @@ test.each([
   expect(listener).toHaveBeenCalledWith(online);
 });
 
+test("a report that changes nothing is not passed on", () => {
+  const listener = jest.fn();
+  aNetwork().onChange(listener);
+  const [report] = addNetworkStateListener.mock.lastCall;
+
+  report({ type: "WIFI", isConnected: true });
+  report({ type: "WIFI", isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test("cancelling stops listening to the network", () => {
   const remove = jest.fn();
   addNetworkStateListener.mockReturnValueOnce({ remove });
