@@ -18,7 +18,7 @@ export async function aFailingPhone(world) {
     const { userId, memberId } = phone.holder;
     const knewItsClock = entry.serverAheadMs + phone.clockOffMs === 0;
     const times = { madeAt: world.cafe.clock.now(), clockOffMs: phone.clockOffMs, knewItsClock };
-    world.storedScans.set(entry.id, { phone, userId, memberId, ...times });
+    world.storedScans.set(entry.id, { phone, userId, memberId, tagUid: entry.tagUid, ...times });
   }
 
   /** The action itself is not awaited, since it may be killed or be waiting for a lost reply. */

@@ -31,11 +31,7 @@ export async function checkManagerCanResolveAll(world) {
   // So that a shift which has only just begun can have an end.
   clock.advance(MINUTE_MS);
 
-  for (const request of (await approvals()).requests) {
-    const { status } = await manager.approve(request);
-    assert(status < 429, "An approval failed");
-    if (status !== 200) await ok(manager.reject(request));
-  }
+  for (const request of (await approvals()).requests) await settle(manager, request);
   for (const shift of [...(await approvals()).shiftsNeedingExit, ...(await openShifts())]) {
     await ok(manager.edit(shift, { endAt: addMs(new Date(shift.startAt), MINUTE_MS) }));
   }
@@ -48,4 +44,18 @@ export async function checkManagerCanResolveAll(world) {
   const unfinished = shifts.filter(({ status }) => status === "open" || status === "pending_exit");
   const pending = [requests, unfinished, ...Object.values(await approvals())].flat();
   assert.equal(pending.length, 0, "Something is pending that a manager cannot resolve");
+}
+
+/** Supplies a missing time. Only a request that cannot be true beside the other shifts is rejected. */
+async function settle(manager, request) {
+  const { shiftId, proposedStart, proposedEnd } = request;
+  const supplied = !shiftId && {
+    startAt: proposedStart ?? addMs(new Date(proposedEnd), -MINUTE_MS),
+    endAt: proposedEnd ?? addMs(new Date(proposedStart), MINUTE_MS),
+  };
+  const { status, body } = await manager.approve(request, { ...supplied, reason: "From the rota" });
+  if (status === 200) return;
+
+  assert.match(body.code, /shift_overlaps|end_not_after_start|shift_too_long/);
+  await ok(manager.reject(request));
 }

@@ -32,14 +32,32 @@ export function checkReplies({ records, replies }) {
   }
 }
 
-export function checkVerdict({ records, storedScans }, scan) {
+export function checkVerdict({ cafe, records, storedScans }, scan) {
   const truth = storedScans.get(scan.id);
   assert.equal(scan.userId, truth.userId, "A scan was sent as someone else");
-  if (scan.refusalCode === "tag_unknown") return;
+  const isOwnTag = truth.tagUid === cafe.tag.uid;
+  assert.equal(scan.refusalCode === "tag_unknown", !isOwnTag, "A tag was wrongly known or unknown");
+  if (!isOwnTag) return;
   assert.equal(scan.memberId, truth.memberId, "A scan was credited to someone else");
 
+  checkTime(scan, truth);
+  if (scan.outcome === "refused") assert(!scan.late, "A late scan was refused, and not held");
+  if (scan.outcome === "ignored") checkIgnored(scan, records);
   if (scan.outcome === "held") checkHeld(scan, records);
   if (scan.outcome.startsWith("clocked")) checkClocked(scan, truth, records);
+}
+
+function checkIgnored({ memberId, intent, scannedAt }, { scans }) {
+  const counted = scans
+    .filter(
+      (other) => other.memberId === memberId && Math.abs(other.scannedAt - scannedAt) < 60_000,
+    )
+    .filter(
+      (other) =>
+        other.outcome.startsWith("clocked") ||
+        (other.outcome === "held" && other.intent === intent),
+    );
+  assert(counted.length > 0, "A scan was ignored, and was no double tap");
 }
 
 function checkHeld({ id }, { requests }) {
@@ -52,8 +70,12 @@ function checkHeld({ id }, { requests }) {
 function checkClocked(scan, truth, { shifts }) {
   const shift = shifts.find(({ id }) => id === scan.shiftId);
   assert.equal(shift?.memberId, truth.memberId, "A scan clocked no shift of its owner");
+}
 
+function checkTime(scan, truth) {
   // Nothing shows the true time if the clock was set unseen before the scan, and again after it.
   if (!truth.knewItsClock && truth.clockOffMs !== truth.phone.clockOffMs) return;
+  // Nor does the server know which of the two it was, so it holds the scan and says why.
+  if (!truth.knewItsClock && scan.heldReason) return;
   assert.equal(scan.scannedAt - truth.madeAt, 0, "A scan clocked at a time when it was not made");
 }
