@@ -19,7 +19,7 @@ export async function lockRecentCodes(
   await sql`select pg_advisory_xact_lock(hashtextextended(${addressHash}, 0))`.execute(transaction);
   return transaction
     .selectFrom("signInCodes")
-    .selectAll()
+    .select(["id", "addressHash", "codeHash", "wrongTries", "createdAt", "usedAt"])
     .where("addressHash", "=", addressHash)
     .where("createdAt", ">", addMs(now, -CODE_COUNTS_FOR_MS))
     .orderBy("id", "desc")

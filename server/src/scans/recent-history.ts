@@ -29,7 +29,7 @@ export async function readRecentHistory(
         where member_id = ${member.memberId} and outcome = 'held'
         and scanned_at between ${addMs(near, -DEBOUNCE_MS)} and ${addMs(near, DEBOUNCE_MS)}
       ) as held_scans,
-      (select coalesce(json_agg(shift), '[]') from (${recentShiftsOf(member)}) as shift
+      (select coalesce(json_agg(shift), '[]') from ${recentShiftsOf(member)} as shift
       ) as recent_shifts
   `.execute(db);
   return recentHistorySchema.parse(rows[0]);

@@ -1,14 +1,21 @@
-import type { Shift } from "@staff-clock/core/api/shifts";
+import { shiftSchema, type Shift } from "@staff-clock/core/api/shifts";
 import type { Period } from "@staff-clock/core/calendar";
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { Tables } from "../db/tables.ts";
 
+// Named, since a prepared `select *` breaks when a newer server adds a column.
+const SHIFT_COLUMNS = shiftSchema.keyof().options;
+
 type Whose = { workplaceId: string } | { memberId: string };
 type OneMember = Pick<Shift, "workplaceId" | "memberId">;
 
 export function findShift(db: Db, id: string): Promise<Shift> {
-  return db.selectFrom("namedShifts").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
+  return db
+    .selectFrom("namedShifts")
+    .select(SHIFT_COLUMNS)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
 }
 
 // A status is written into the statement, so that a prepared plan can use its partial index.
@@ -32,25 +39,25 @@ export function listShiftsIn(db: Db, { from, until }: Period, whose: Whose): Pro
     .execute();
 }
 
-export async function listRecentShifts(db: Db, member: OneMember): Promise<Shift[]> {
-  const { rows } = await recentShiftsOf(member).execute(db);
-  return rows;
+export function listRecentShifts(db: Db, member: OneMember): Promise<Shift[]> {
+  return db.selectFrom(recentShiftsOf(member).as("shift")).select(SHIFT_COLUMNS).execute();
 }
 
 /** The member's open shift and all after it; with none open, the latest one. */
 export function recentShiftsOf({ workplaceId, memberId }: OneMember): RawBuilder<Shift> {
-  return sql`
+  return sql`(
     select * from named_shifts
     where member_id = ${memberId} and status <> 'voided' and start_at >= coalesce(
       (select start_at from shifts
         where workplace_id = ${workplaceId} and member_id = ${memberId} and status = 'open'),
       (select max(start_at) from shifts where member_id = ${memberId} and status <> 'voided')
     )
-    order by start_at`;
+    order by start_at
+  )`;
 }
 
 function selectShifts(db: Db, whose: Whose): SelectQueryBuilder<Tables, "namedShifts", Shift> {
-  const shifts = db.selectFrom("namedShifts").selectAll().orderBy("startAt");
+  const shifts = db.selectFrom("namedShifts").select(SHIFT_COLUMNS).orderBy("startAt");
   if ("memberId" in whose) return shifts.where("memberId", "=", whose.memberId);
   return shifts.where("workplaceId", "=", whose.workplaceId);
 }

@@ -30,6 +30,8 @@ create unique index one_pending_request on correction_requests (workplace_id, sh
   where state = 'pending';
 create index on correction_requests (shift_id);
 create index on correction_requests (by_member, position);
+create index on correction_requests (by_member) where state in ('pending', 'rejected');
+create index on correction_requests (decided_by);
 create index on correction_requests (start_scan_id) where start_scan_id is not null;
 create index on correction_requests (end_scan_id) where end_scan_id is not null;
 
@@ -82,6 +84,7 @@ create table audit_entries (
 );
 create index on audit_entries (shift_id);
 create index on audit_entries (change_id);
+create index on audit_entries (actor_member);
 create index on audit_entries (member_id) where awaits_answer;
 create index on audit_entries (member_id, created_at) where action = 'replied';
 create index on audit_entries (workplace_id)
