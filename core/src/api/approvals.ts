@@ -18,7 +18,7 @@ const inboxSchema = z.object({
   /** To their disputes, in the last few days. */
   replies: z.array(changeSchema),
   shiftsNeedingExit: z.array(shiftSchema),
-  /** Pending, or rejected in the last few days. */
+  /** Pending, or settled in the last few days. Newest first. */
   requests: z.array(requestSchema),
 });
 export type Inbox = z.infer<typeof inboxSchema>;

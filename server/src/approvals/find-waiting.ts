@@ -5,7 +5,7 @@ import {
   listRepliesSince,
   listUnansweredEdits,
 } from "../changes/find-changes.ts";
-import { listPendingOrRejectedSince, listPendingRequests } from "../requests/find-requests.ts";
+import { listRequestsSince, listPendingRequests } from "../requests/find-requests.ts";
 import type { Services } from "../services.ts";
 import { listOpenShifts, listShiftsNeedingExit } from "../shifts/find-shifts.ts";
 
@@ -29,7 +29,7 @@ export async function findInbox({ db, clock }: Services, memberId: string): Prom
     listUnansweredEdits(db, memberId),
     listRepliesSince(db, memberId, since),
     listShiftsNeedingExit(db, { memberId }),
-    listPendingOrRejectedSince(db, memberId, since),
+    listRequestsSince(db, memberId, since),
   ]);
   return { unansweredEdits, replies, shiftsNeedingExit, requests };
 }

@@ -5,7 +5,7 @@ import type { Tables } from "../db/tables.ts";
 import type { Locked } from "../members/under-lock.ts";
 import { notify } from "../notifications/notify.ts";
 import { supersedeRequestOn } from "../requests/request-writes.ts";
-import { shiftInsert, shiftUpdate } from "../shifts/shift-writes.ts";
+import { insertShift, updateShift } from "../shifts/shift-writes.ts";
 
 type ChangedField = Pick<Tables["auditEntries"], "field" | "oldValue" | "newValue">;
 
@@ -38,7 +38,7 @@ export async function saveChange(
   act: Act,
 ): Promise<void> {
   const { actorId: actorMember, reason, before, after } = act;
-  await db.executeQuery(before ? shiftUpdate(db, after) : shiftInsert(db, after, now));
+  await (before ? updateShift(db, after) : insertShift(db, after, now));
 
   const { id: shiftId, workplaceId, memberId } = after;
   const change = { changeId: randomUUID(), action, actorMember, reason, createdAt: now };

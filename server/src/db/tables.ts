@@ -53,6 +53,7 @@ export interface Tables {
     id: Generated<string>;
     workplaceId: string;
     userId: string | null;
+    turn: Generated<number>;
     formerUserId: string | null;
     displayName: string;
     namesakeNumber: Generated<number>;

@@ -21,10 +21,10 @@ export function underLock<Result>(
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
     const owner = await transaction
-      .selectFrom("members")
-      .select(["workplaceId", "id as memberId", NAME_COLUMN])
+      .updateTable("members")
+      .set((member) => ({ turn: member("turn", "+", 1) }))
       .where("id", "=", memberId)
-      .forNoKeyUpdate()
+      .returning(["workplaceId", "id as memberId", NAME_COLUMN])
       .executeTakeFirstOrThrow();
     return write({ db: transaction, jobs, now: clock.now(), owner });
   });

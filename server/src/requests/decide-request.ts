@@ -7,7 +7,7 @@ import type { Locked } from "../members/under-lock.ts";
 import { notify } from "../notifications/notify.ts";
 import { findShift } from "../shifts/find-shifts.ts";
 import { mayOpen, passGate } from "../shifts/gate.ts";
-import { shiftUpdate } from "../shifts/shift-writes.ts";
+import { updateShift } from "../shifts/shift-writes.ts";
 import { reopened } from "../shifts/with-times.ts";
 import { hasOtherTimes, shiftAsApproved } from "./approved-shift.ts";
 import { findRequest } from "./find-requests.ts";
@@ -40,7 +40,7 @@ export async function withdrawRequest(locked: Locked, id: string): Promise<void>
     .execute();
   if (!shiftId) return;
   const shift = await withoutClaim(locked, await findShift(db, shiftId));
-  await db.executeQuery(shiftUpdate(db, shift));
+  await updateShift(db, shift);
 }
 
 async function findPendingRequest({ db }: Locked, id: string): Promise<CorrectionRequest> {

@@ -3,8 +3,6 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { Tables } from "../db/tables.ts";
 
-const LATEST_REQUESTS = 50;
-
 export function findRequest(db: Db, id: string): Promise<CorrectionRequest> {
   return selectRequests(db).where("id", "=", id).executeTakeFirstOrThrow();
 }
@@ -25,23 +23,16 @@ export function listPendingRequests(
     .execute();
 }
 
-export function listLatestRequests(db: Db, memberId: string): Promise<CorrectionRequest[]> {
-  return selectRequests(db)
-    .where("memberId", "=", memberId)
-    .orderBy("position", "desc")
-    .limit(LATEST_REQUESTS)
-    .execute();
-}
-
-export function listPendingOrRejectedSince(
+/** Pending, or settled since then. Newest first. */
+export function listRequestsSince(
   db: Db,
   memberId: string,
   since: Date,
 ): Promise<CorrectionRequest[]> {
   return selectRequests(db)
     .where("memberId", "=", memberId)
-    .where(sql<boolean>`(state = 'pending' or (state = 'rejected' and decided_at > ${since}))`)
-    .orderBy("position")
+    .where(sql<boolean>`coalesce(decided_at, 'infinity') > ${since}`)
+    .orderBy("position", "desc")
     .execute();
 }
 

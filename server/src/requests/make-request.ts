@@ -4,7 +4,7 @@ import { Refusal } from "@staff-clock/core/refusals";
 import { isSameTime } from "@staff-clock/core/time";
 import type { Locked } from "../members/under-lock.ts";
 import { findOverlap, findUnvoidedShift, passGate } from "../shifts/gate.ts";
-import { shiftUpdate } from "../shifts/shift-writes.ts";
+import { updateShift } from "../shifts/shift-writes.ts";
 import { insertRequest, supersede, supersedeRequestOn, type Draft } from "./request-writes.ts";
 
 export async function claimExit(
@@ -84,7 +84,5 @@ async function stopShift(locked: Locked, shift: Shift, claimedEndAt: Date): Prom
   // Until it is decided, the shift covers from its recorded start, whatever start is proposed.
   const overlap = await findOverlap(locked, { ...shift, endAt: claimedEndAt });
   if (overlap) throw overlap;
-  await locked.db.executeQuery(
-    shiftUpdate(locked.db, { ...shift, status: "pending_exit", claimedEndAt }),
-  );
+  await updateShift(locked.db, { ...shift, status: "pending_exit", claimedEndAt });
 }

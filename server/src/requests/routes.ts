@@ -1,11 +1,15 @@
 import { requestsApi } from "@staff-clock/core/api/requests";
+import { addMs, DAY_MS } from "@staff-clock/core/time";
 import type { Server } from "../http/create-http-server.ts";
 import { emptyAfter } from "../http/empty-reply.ts";
 import { writeRecords } from "../http/write-records.ts";
 import type { Services } from "../services.ts";
 import { decideRequest, withdrawRequest } from "./decide-request.ts";
-import { findRequest, listLatestRequests } from "./find-requests.ts";
+import { findRequest, listRequestsSince } from "./find-requests.ts";
 import { claimExit, requestCorrection, requestMissingShift } from "./make-request.ts";
+
+// Older requests are still in their shifts' logs.
+const LISTED_FOR_MS = 180 * DAY_MS;
 
 export function addRequestRoutes(server: Server, services: Services): void {
   server.route({
@@ -29,7 +33,8 @@ export function addRequestRoutes(server: Server, services: Services): void {
   server.route({
     ...requestsApi.listOwn,
     config: { access: { record: "member", allow: ["owner"] } },
-    handler: ({ params }) => listLatestRequests(services.db, params.id),
+    handler: ({ params }) =>
+      listRequestsSince(services.db, params.id, addMs(services.clock.now(), -LISTED_FOR_MS)),
   });
   server.route({
     ...requestsApi.get,

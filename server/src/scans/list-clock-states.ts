@@ -1,12 +1,13 @@
 import type { Membership } from "@staff-clock/core/api/account";
 import type { ClockState, ClockStates } from "@staff-clock/core/api/scans";
 import { dateOf, monthOf, periodOfMonth } from "@staff-clock/core/calendar";
+import { sql } from "kysely";
 import { listMemberships } from "../account/find-account.ts";
+import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
 import { minutesWorked } from "../shifts/closed-shifts.ts";
-import { listShiftsIn } from "../shifts/find-shifts.ts";
+import { listRecentShifts, listShiftsIn } from "../shifts/find-shifts.ts";
 import { listTags } from "../tags/tags.ts";
-import { readRecentHistory } from "./recent-history.ts";
 
 export async function listClockStates(services: Services, userId: string): Promise<ClockStates> {
   const memberships = await listMemberships(services.db, userId);
@@ -18,9 +19,10 @@ async function findState(services: Services, member: Membership): Promise<ClockS
   const { db, clock } = services;
   const { id: workplaceId, timezone } = member.workplace;
   const now = clock.now();
-  const [tags, { lastClockedAt, recentShifts }, monthShifts] = await Promise.all([
+  const [tags, lastClockedAt, recentShifts, monthShifts] = await Promise.all([
     member.status === "active" ? listTags(services, workplaceId) : [],
-    readRecentHistory(db, { memberId: member.id, workplaceId }, now),
+    findLastClockedAt(db, member.id),
+    listRecentShifts(db, { memberId: member.id, workplaceId }),
     listShiftsIn(db, periodOfMonth(monthOf(now, timezone), timezone), { memberId: member.id }),
   ]);
 
@@ -39,4 +41,11 @@ async function findState(services: Services, member: Membership): Promise<ClockS
     minutesToday: minutesWorked(todaysShifts),
     minutesThisMonth: minutesWorked(monthShifts),
   };
+}
+
+async function findLastClockedAt(db: Db, memberId: string): Promise<Date | null> {
+  const { rows } = await sql<{
+    at: Date | null;
+  }>`select at from last_clocking(${memberId})`.execute(db);
+  return rows[0]?.at ?? null;
 }

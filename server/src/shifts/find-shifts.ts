@@ -1,6 +1,6 @@
 import { shiftSchema, type Shift } from "@staff-clock/core/api/shifts";
 import type { Period } from "@staff-clock/core/calendar";
-import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { Tables } from "../db/tables.ts";
 
@@ -39,21 +39,10 @@ export function listShiftsIn(db: Db, { from, until }: Period, whose: Whose): Pro
     .execute();
 }
 
-export function listRecentShifts(db: Db, member: OneMember): Promise<Shift[]> {
-  return db.selectFrom(recentShiftsOf(member).as("shift")).select(SHIFT_COLUMNS).execute();
-}
-
 /** The member's open shift and all after it; with none open, the latest one. */
-export function recentShiftsOf({ workplaceId, memberId }: OneMember): RawBuilder<Shift> {
-  return sql`(
-    select * from named_shifts
-    where member_id = ${memberId} and status <> 'voided' and start_at >= coalesce(
-      (select start_at from shifts
-        where workplace_id = ${workplaceId} and member_id = ${memberId} and status = 'open'),
-      (select max(start_at) from shifts where member_id = ${memberId} and status <> 'voided')
-    )
-    order by start_at
-  )`;
+export function listRecentShifts(db: Db, { workplaceId, memberId }: OneMember): Promise<Shift[]> {
+  const recent = sql<Shift>`recent_shifts(${workplaceId}, ${memberId})`;
+  return db.selectFrom(recent.as("shift")).select(SHIFT_COLUMNS).execute();
 }
 
 function selectShifts(db: Db, whose: Whose): SelectQueryBuilder<Tables, "namedShifts", Shift> {

@@ -3,7 +3,7 @@ import { findMember } from "../members/find-member.ts";
 import type { Locked } from "../members/under-lock.ts";
 import { notify } from "../notifications/notify.ts";
 import { findShift } from "./find-shifts.ts";
-import { shiftUpdate } from "./shift-writes.ts";
+import { updateShift } from "./shift-writes.ts";
 
 /** Only a shift's first exit, only while it is open, and only with consent. It closes nothing. */
 export async function recordAreaExit(
@@ -18,6 +18,6 @@ export async function recordAreaExit(
 
   const leftAreaAt = timeScan(exit, now).scannedAt;
   if (leftAreaAt < shift.startAt) return;
-  await db.executeQuery(shiftUpdate(db, { ...shift, leftAreaAt }));
+  await updateShift(db, { ...shift, leftAreaAt });
   await notify(locked, "left_area", { shiftId, at: leftAreaAt });
 }

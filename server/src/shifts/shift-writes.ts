@@ -1,17 +1,19 @@
 import type { Shift } from "@staff-clock/core/api/shifts";
 import { omit } from "es-toolkit";
-import type { Compilable } from "kysely";
 import type { Db } from "../db/database.ts";
 
-export function shiftInsert(db: Db, shift: Shift, createdAt: Date): Compilable {
-  return db.insertInto("shifts").values({ ...omit(shift, ["displayName"]), createdAt });
+export async function insertShift(db: Db, shift: Shift, createdAt: Date): Promise<void> {
+  await db
+    .insertInto("shifts")
+    .values({ ...omit(shift, ["displayName"]), createdAt })
+    .execute();
 }
 
-export function shiftUpdate(db: Db, shift: Shift): Compilable {
+export async function updateShift(db: Db, shift: Shift): Promise<void> {
   const changeable = omit(shift, ["id", "workplaceId", "memberId", "displayName"]);
-  return db.updateTable("shifts").set(changeable).where("id", "=", shift.id);
+  await db.updateTable("shifts").set(changeable).where("id", "=", shift.id).execute();
 }
 
-export async function stopWithNoEnd(db: Db, shift: Shift): Promise<void> {
-  await db.executeQuery(shiftUpdate(db, { ...shift, status: "pending_exit" }));
+export function stopWithNoEnd(db: Db, shift: Shift): Promise<void> {
+  return updateShift(db, { ...shift, status: "pending_exit" });
 }

@@ -52,7 +52,7 @@ function RequestsNotice({ requests }: { requests: CorrectionRequest[] }): ReactN
   const { t } = useTranslation();
   const format = useFormat();
   const count = requests.filter(({ state }) => state === "pending").length;
-  const rejected = requests.findLast(({ state }) => state === "rejected");
+  const rejected = requests.find(({ state }) => state === "rejected");
   const link = { tone: "neutral", href: "/my-requests" } as const;
   return (
     <>

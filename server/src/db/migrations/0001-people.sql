@@ -68,6 +68,8 @@ create table members (
   role member_role not null,
   status member_status not null,
   location_consent location_consent not null default 'unasked',
+  -- Goes up each time that the member is locked for a write to their records.
+  turn integer not null default 0,
   created_at timestamptz not null,
   unique (workplace_id, id),
   constraint one_member_per_person unique (user_id, workplace_id),

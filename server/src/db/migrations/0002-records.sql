@@ -83,3 +83,28 @@ create table scans (
   refusal_code text check ((outcome = 'refused') = (refusal_code is not null))
 );
 create index on scans (member_id, scanned_at);
+
+-- The member's open shift and all after it; with none open, the latest one.
+create function recent_shifts(workplace uuid, member uuid) returns setof named_shifts
+language sql stable as $$
+  select * from named_shifts
+  where member_id = member and status <> 'voided' and start_at >= coalesce(
+    (select start_at from shifts where workplace_id = workplace and member_id = member and status = 'open'),
+    (select max(start_at) from shifts where member_id = member and status <> 'voided')
+  )
+  order by start_at
+$$;
+
+create function last_clocking(member uuid) returns table (at timestamptz) language sql stable as $$
+  select max(scanned_at) from scans
+  where member_id = member and outcome in ('clocked_in', 'clocked_out')
+$$;
+
+-- Locks the member, unless someone else has had the lock since this turn was read.
+create function take_turn(member uuid, turn_read integer) returns void language plpgsql as $$
+begin
+  update members set turn = turn + 1 where id = member and turn = turn_read;
+  if not found then
+    raise serialization_failure;
+  end if;
+end $$;

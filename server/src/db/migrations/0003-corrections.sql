@@ -29,8 +29,7 @@ create table correction_requests (
 create unique index one_pending_request on correction_requests (workplace_id, shift_id)
   where state = 'pending';
 create index on correction_requests (shift_id);
-create index on correction_requests (by_member, position);
-create index on correction_requests (by_member) where state in ('pending', 'rejected');
+create index on correction_requests (by_member, coalesce(decided_at, 'infinity'));
 create index on correction_requests (decided_by);
 create index on correction_requests (start_scan_id) where start_scan_id is not null;
 create index on correction_requests (end_scan_id) where end_scan_id is not null;
