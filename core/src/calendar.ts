@@ -1,4 +1,5 @@
 // A month is written "2026-10", a date "2026-10-05" and a time "08:00", in the workplace's zone.
+import { memoize } from "es-toolkit";
 import { addMs, DAY_MS, isSameTime, MINUTE_MS } from "./time.ts";
 import { zoneOffset } from "./zone-offset.ts";
 
@@ -79,5 +80,10 @@ export function datesOfMonth(month: string): string[] {
 }
 
 function utcDateOf(instant: Date): string {
-  return instant.toISOString().slice(0, "yyyy-mm-dd".length);
+  return dateOfDayNumber(Math.floor(instant.getTime() / DAY_MS));
 }
+
+// A report asks for the same few dates a thousand times, and writing one out is slow.
+const dateOfDayNumber = memoize((day: number) =>
+  new Date(day * DAY_MS).toISOString().slice(0, "yyyy-mm-dd".length),
+);

@@ -1,6 +1,8 @@
 import type { SignIn } from "@staff-clock/core/api/auth";
 import { Refusal } from "@staff-clock/core/refusals";
 import { DAY_MS, msBetween } from "@staff-clock/core/time";
+import { CompiledQuery } from "kysely";
+import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
 import type { Caller } from "./signer.ts";
 
@@ -32,19 +34,22 @@ export async function authenticate(
   const caller = await signer.readToken(token);
   if (!caller) throw new Refusal("signed_out");
 
-  const signIn = await db
-    .selectFrom("signIns")
-    .select(["id", "lastUsedAt"])
-    .where("id", "=", caller.signInId)
-    .executeTakeFirstOrThrow(() => new Refusal("signed_out"));
-
+  const { signInId } = caller;
   const now = clock.now();
-  const unusedMs = msBetween(signIn.lastUsedAt, now);
+  const unusedMs = msBetween(await findLastUse(db, signInId), now);
   if (unusedMs > LAPSES_AFTER_MS) throw new Refusal("signed_out");
   if (unusedMs > NOTE_USE_EVERY_MS) {
-    await db.updateTable("signIns").set({ lastUsedAt: now }).where("id", "=", signIn.id).execute();
+    await db.updateTable("signIns").set({ lastUsedAt: now }).where("id", "=", signInId).execute();
   }
   return caller;
+}
+
+/** Written out, since every request runs it and building a query costs as much as sending it. */
+async function findLastUse(db: Db, signInId: string): Promise<Date> {
+  const query = CompiledQuery.raw("select last_used_at from sign_ins where id = $1", [signInId]);
+  const { rows } = await db.executeQuery<{ lastUsedAt: Date }>(query);
+  if (!rows[0]) throw new Refusal("signed_out");
+  return rows[0].lastUsedAt;
 }
 
 export async function signOut({ db }: Services, { signInId }: Caller): Promise<void> {

@@ -23,17 +23,17 @@ export interface DateFacts {
   nights: Period[];
 }
 
-export type Almanac = (date: string, rules: MemberPayRules) => DateFacts;
+export type FactsOf = (date: string) => DateFacts;
+export type Almanac = (rules: MemberPayRules) => FactsOf;
 
 /** Works each date out once, for all the members who rest at the same times. */
 export function createAlmanac(place: Place): Almanac {
   const getCacheKey = ({ restDay, restStartsAt }: MemberPayRules): string =>
     `${restDay} ${restStartsAt}`;
-  const pagesFor = memoize((rules: MemberPayRules) => createPages(rules, place), { getCacheKey });
-  return (date, rules) => pagesFor(rules)(date);
+  return memoize((rules: MemberPayRules) => createPages(rules, place), { getCacheKey });
 }
 
-function createPages(rules: MemberPayRules, place: Place): (date: string) => DateFacts {
+function createPages(rules: MemberPayRules, place: Place): FactsOf {
   const restsFrom = memoize((eve: string) => restsBeginningOn(eve, rules, place));
   const nightFrom = memoize((eve: string) => ({
     from: instantAt(eve, NIGHT.from, place.timezone),

@@ -1,6 +1,6 @@
 import type { PayRules } from "@staff-clock/core/api/pay-rules";
 import { sumBy } from "es-toolkit";
-import type { DateFacts } from "./almanac.ts";
+import type { FactsOf } from "./almanac.ts";
 import { minutesWithin } from "./periods.ts";
 import type { WorkDay } from "./work-days.ts";
 
@@ -12,11 +12,7 @@ const NIGHT_OR_EVE_NORM = 420;
 const NIGHT_MINUTES_THAT_MAKE_A_NIGHT = 120;
 
 /** How many of a work day's minutes may be regular. */
-export function dailyNorm(
-  day: WorkDay,
-  rules: PayRules,
-  factsOf: (date: string) => DateFacts,
-): number {
+export function dailyNorm(day: WorkDay, rules: PayRules, factsOf: FactsOf): number {
   const { isEve, weekday } = factsOf(day.date);
   const nightMinutes = sumBy(day.shifts, ({ date, startAt, endAt }) =>
     minutesWithin(factsOf(date).nights, { from: startAt, until: endAt }),

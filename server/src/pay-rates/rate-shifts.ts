@@ -3,7 +3,7 @@ import type { Holiday, LegalNotice } from "@staff-clock/core/api/reports";
 import { monthOfDate } from "@staff-clock/core/calendar";
 import { MINUTES_PER_HOUR, minutesBetween } from "@staff-clock/core/time";
 import { sumBy } from "es-toolkit";
-import type { Almanac, DateFacts } from "./almanac.ts";
+import type { Almanac } from "./almanac.ts";
 import { dailyNorm } from "./daily-norm.ts";
 import { splitDay, type RatedShift } from "./split-day.ts";
 import {
@@ -41,7 +41,7 @@ export function rateShifts(shifts: WorkedShift[], terms: Terms): RatedDay[] {
 
 function rateDay(day: WorkDay, weeks: Weeks, { almanac, rulesIn }: Terms): RatedDay {
   const rules = rulesIn(monthOfDate(day.date));
-  const factsOf = (date: string): DateFacts => almanac(date, rules);
+  const factsOf = almanac(rules);
   const { week: sunday, holiday } = factsOf(day.date);
   const week = (weeks[sunday] ??= { regular: 0, overtime: 0 });
 
