@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
 import { Refusal } from "@staff-clock/core/refusals";
@@ -56,16 +55,16 @@ export async function createHttpServer(
     throw new Refusal("not_found");
   });
 
-  // iOS would otherwise keep replies in a cache of its own, which outlives a sign-out.
   server.addHook("onRequest", async (_, reply) => {
+    // iOS would otherwise keep replies in a cache of its own, which outlives a sign-out.
     reply.header("cache-control", "no-store");
+    reply.header("x-content-type-options", "nosniff");
   });
   // A connection that is busy when closing begins would otherwise stay open for another minute.
   server.addHook("preClose", async () => {
     server.server.keepAliveTimeout = 1;
   });
 
-  await server.register(helmet);
   await server.register(websocket, { options: { maxPayload: MAX_BODY_BYTES } });
   enforceAccess(server, services);
   await server.register(rateLimit, {

@@ -1,4 +1,5 @@
 import formBody from "@fastify/formbody";
+import helmet from "@fastify/helmet";
 import { PRIVACY_PATH } from "@staff-clock/core/api/account";
 import { languageSchema, type Language } from "@staff-clock/core/language";
 import { parseOrRefuse } from "@staff-clock/core/refusals";
@@ -37,6 +38,7 @@ export async function publicPages(
   { services, operator }: { services: Services; operator: Operator },
 ): Promise<void> {
   await server.register(formBody);
+  await server.register(helmet);
 
   function show(reply: FastifyReply, language: Language, page: Page): FastifyReply {
     const html = renderPage(page, language, operator);

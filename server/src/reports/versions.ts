@@ -1,4 +1,5 @@
 import type { Version } from "@staff-clock/core/api/reports";
+import { sql } from "kysely";
 import type { Db } from "../db/database.ts";
 import type { MemberRecord } from "../members/find-member.ts";
 import { lockWorkplace } from "../workplaces/lock-workplace.ts";
@@ -19,7 +20,7 @@ export async function findLastVersion(
     .select(["number", "authorName", "createdAt", "differences", "totals"])
     .where((exported) => exported.and({ workplaceId, month }))
     .orderBy("number", "desc")
-    .limit(1)
+    .limit(sql.lit(1))
     .executeTakeFirst();
   return version ?? null;
 }

@@ -18,7 +18,6 @@ export function findShift(db: Db, id: string): Promise<Shift> {
     .executeTakeFirstOrThrow();
 }
 
-// A status is written into the statement, so that a prepared plan can use its partial index.
 export function listOpenShifts(db: Db, workplaceId: string): Promise<Shift[]> {
   return selectShifts(db, { workplaceId }).where("status", "=", sql.lit("open")).execute();
 }

@@ -6,6 +6,7 @@ import {
   type RecordedTimes,
   type ShiftTimes,
 } from "@staff-clock/core/shift-times";
+import { sql } from "kysely";
 import type { Locked } from "../members/under-lock.ts";
 import { findShift, listRecentShifts } from "./find-shifts.ts";
 
@@ -46,7 +47,7 @@ async function listNeighbours({ db, owner }: Locked, shift: Candidate): Promise<
     .where("status", "<>", "voided")
     .where("startAt", "<=", shift.endAt ?? shift.startAt)
     .orderBy("startAt", "desc")
-    .limit(NEIGHBOURS)
+    .limit(sql.lit(NEIGHBOURS))
     .execute();
   return neighbours.filter(({ id }) => id !== shift.id);
 }

@@ -22,3 +22,9 @@ test("what was typed comes back as text", async () => {
 
   expect(body).toContain('value="&quot;&gt;&lt;b&gt;"');
 });
+
+test("another site cannot frame the deletion page", async () => {
+  const { headers } = await (await aServer()).app.inject("/delete-account");
+
+  expect(headers["content-security-policy"]).toContain("frame-ancestors 'self'");
+});

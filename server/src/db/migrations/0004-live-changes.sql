@@ -7,8 +7,11 @@ end $$;
 
 create trigger announce_change after insert or update on shifts
   for each row execute function announce_change();
-create trigger announce_change after insert or update on members
+create trigger announce_new after insert on members
   for each row execute function announce_change();
+-- Locking a member changes only their turn, which no screen shows.
+create trigger announce_change after update on members
+  for each row when (new.turn = old.turn) execute function announce_change();
 create trigger announce_change after insert or update on correction_requests
   for each row execute function announce_change();
 create trigger announce_change after insert or update on audit_entries
