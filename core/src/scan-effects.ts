@@ -1,20 +1,24 @@
 import type { Shift, TimeSource } from "./api/shifts.ts";
 import { dropSeconds } from "./time.ts";
 
-type Owner = Pick<Shift, "id" | "workplaceId" | "memberId" | "displayName">;
+type ShiftIdentity = Pick<Shift, "id" | "workplaceId" | "memberId" | "displayName">;
 
 interface Clocking {
   scannedAt: Date;
   late: boolean;
 }
 
-export function shiftOpenedBy({ scannedAt, late }: Clocking, owner: Owner): Shift {
-  return { ...openShiftAt(dropSeconds(scannedAt), "tag", owner), startSyncedLate: late };
+export function shiftOpenedBy({ scannedAt, late }: Clocking, identity: ShiftIdentity): Shift {
+  return { ...openShiftAt(dropSeconds(scannedAt), "tag", identity), startSyncedLate: late };
 }
 
-export function openShiftAt(startAt: Date, startSource: TimeSource, owner: Owner): Shift {
+export function openShiftAt(
+  startAt: Date,
+  startSource: TimeSource,
+  identity: ShiftIdentity,
+): Shift {
   return {
-    ...owner,
+    ...identity,
     status: "open",
     startAt,
     startSource,

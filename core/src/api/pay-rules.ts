@@ -1,7 +1,14 @@
 import * as z from "zod";
 import { refusedAs } from "../refusals.ts";
 import { HOUR_MS } from "../time.ts";
-import { emptyReply, idParams, monthParams, monthSchema, type Endpoint } from "./endpoint.ts";
+import {
+  emptyReply,
+  idParams,
+  instantSchema,
+  monthParams,
+  monthSchema,
+  type Endpoint,
+} from "./endpoint.ts";
 
 export const WEEKLY_REST_MS = 36 * HOUR_MS;
 
@@ -21,6 +28,14 @@ export const restDaySchema = z.literal([6, 5, 0], BAD_SETTING);
 
 const memberPayRulesSchema = payRulesSchema.extend({ restDay: restDaySchema });
 export type MemberPayRules = z.infer<typeof memberPayRulesSchema>;
+
+export const payRuleChangeSchema = z.object({
+  id: z.number(),
+  authorName: z.string(),
+  createdAt: instantSchema,
+  settings: memberPayRulesSchema.partial(),
+});
+export type PayRuleChange = z.infer<typeof payRuleChangeSchema>;
 
 export const payRulesApi = {
   get: {

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { minutesByRateSchema } from "../rates.ts";
 import { idSchema, instantSchema, monthParams, monthSchema, type Endpoint } from "./endpoint.ts";
-import { payRulesSchema, restDaySchema } from "./pay-rules.ts";
+import { payRuleChangeSchema, payRulesSchema, restDaySchema } from "./pay-rules.ts";
 import { shiftSchema } from "./shifts.ts";
 
 const holidaySchema = z.enum([
@@ -138,6 +138,8 @@ const memberMonthSchema = memberTotalsSchema.extend({
   days: z.array(daySchema),
   /** Of every status, newest first. */
   shifts: z.array(shiftSchema),
+  /** Those that apply to the month and were made after it began, oldest first. */
+  payRuleChanges: z.array(payRuleChangeSchema),
 });
 export type MemberMonth = z.infer<typeof memberMonthSchema>;
 

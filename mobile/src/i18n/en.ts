@@ -543,7 +543,8 @@ export const en = {
   payRules: {
     title: "Pay rules",
     hint: "The work week and the weekly rest",
-    earlierMonthsStay: "A change applies from this month on. Earlier months keep their figures.",
+    earlierMonthsStay:
+      "A change applies from the chosen month on. Earlier months keep their figures.",
     applyFrom: "Apply from {{month}}",
     week: "Work week",
     daysAWeek: "{{days}} days a week",
@@ -560,6 +561,7 @@ export const en = {
       "A rest on Friday or Sunday starts at 18:00 the evening before, and lasts 36 hours.",
     restUntil: "The rest then ends {{until}}",
     outsideRest: "It should cover all of Shabbat: hours outside it earn no premium.",
+    changedBy: "{{name, isolated}} changed the pay rules",
   },
   crash: {
     title: "Something went wrong",

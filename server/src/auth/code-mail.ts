@@ -5,10 +5,10 @@ import { CODE_LIFE_MINUTES } from "./sign-in-codes.ts";
 export function codeMail(to: string, code: string, language: Language): Mail {
   if (language === "he") {
     const lines = [
-      `קוד הכניסה שלך לשעון הנוכחות: ${code}`,
+      `קוד ההתחברות שלך לשעון הנוכחות: ${code}`,
       `הקוד תקף ${CODE_LIFE_MINUTES} דקות. אם לא ביקשת אותו, אפשר להתעלם מההודעה.`,
     ];
-    return { to, subject: `קוד הכניסה שלך: ${code}`, text: lines.join("\n\n") };
+    return { to, subject: `קוד ההתחברות שלך: ${code}`, text: lines.join("\n\n") };
   }
   const lines = [
     `Your Staff Clock sign-in code: ${code}`,

@@ -54,7 +54,7 @@ export interface Tables {
     workplaceId: string;
     userId: string | null;
     turn: Generated<number>;
-    formerUserId: string | null;
+    formerUserIds: Generated<string[]>;
     displayName: string;
     namesakeNumber: Generated<number>;
     distinctName: Generated<string>;
@@ -159,6 +159,8 @@ export interface Tables {
     memberId: string | null;
     fromMonth: string;
     settings: JSONColumnType<Partial<MemberPayRules>>;
+    authorName: string;
+    createdAt: Date;
   };
   reportExports: {
     workplaceId: string;

@@ -1,5 +1,6 @@
 import { Refusal } from "@staff-clock/core/refusals";
 import { addMs, HOUR_MS } from "@staff-clock/core/time";
+import { sql } from "kysely";
 import { lockUser } from "../account/lock-user.ts";
 import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
@@ -93,7 +94,7 @@ async function join(
   }
   await db
     .updateTable("members")
-    .set((member) => ({ formerUserId: member.ref("userId") }))
+    .set({ formerUserIds: sql`array_remove(former_user_ids || user_id, null)` })
     .set({ userId, status: "active", locationConsent: "unasked" })
     .where("id", "=", memberId)
     .execute();

@@ -12,6 +12,8 @@ export interface Locked {
   jobs: PgBoss;
   now: Date;
   owner: Owner;
+  /** The member's turn, as raised by this lock. */
+  turn: number;
 }
 
 export function underLock<Result>(
@@ -20,12 +22,12 @@ export function underLock<Result>(
   write: (locked: Locked) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const owner = await transaction
+    const { turn, ...owner } = await transaction
       .updateTable("members")
       .set((member) => ({ turn: member("turn", "+", 1) }))
       .where("id", "=", memberId)
-      .returning(["workplaceId", "id as memberId", NAME_COLUMN])
+      .returning(["turn", "workplaceId", "id as memberId", NAME_COLUMN])
       .executeTakeFirstOrThrow();
-    return write({ db: transaction, jobs, now: clock.now(), owner });
+    return write({ db: transaction, jobs, now: clock.now(), owner, turn });
   });
 }

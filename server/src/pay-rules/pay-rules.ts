@@ -1,6 +1,8 @@
-import type { MemberPayRules } from "@staff-clock/core/api/pay-rules";
+import type { MemberPayRules, PayRuleChange } from "@staff-clock/core/api/pay-rules";
 import { WEEKDAYS } from "@staff-clock/core/calendar";
 import type { Db } from "../db/database.ts";
+import { findMember } from "../members/find-member.ts";
+import type { Services } from "../services.ts";
 
 export const DEFAULT_PAY_RULES: MemberPayRules = {
   daysPerWeek: 6,
@@ -27,13 +29,35 @@ export async function readPayRules(db: Db, workplaceId: string): Promise<RulesIn
       .reduce((rules, { settings }) => ({ ...rules, ...settings }), DEFAULT_PAY_RULES);
 }
 
-export async function changePayRules(
+/** The changes made since then that apply to a member's month. */
+export function listPayRuleChanges(
   db: Db,
-  whose: { workplaceId: string; memberId?: string },
+  member: { id: string; workplaceId: string },
+  month: string,
+  since: Date,
+): Promise<PayRuleChange[]> {
+  return db
+    .selectFrom("payRuleChanges")
+    .select(["id", "authorName", "createdAt", "settings"])
+    .where("workplaceId", "=", member.workplaceId)
+    .where((change) => change("memberId", "is", null).or("memberId", "=", member.id))
+    .where("fromMonth", "<=", month)
+    .where("createdAt", ">=", since)
+    .orderBy("id")
+    .execute();
+}
+
+/** With no member, for the author's whole workplace. */
+export async function changePayRules(
+  { db, clock }: Services,
+  authorId: string,
   { fromMonth, ...settings }: Partial<MemberPayRules> & { fromMonth: string },
+  memberId?: string,
 ): Promise<void> {
+  const { workplaceId, displayName: authorName } = await findMember(db, authorId);
+  const made = { workplaceId, authorName, createdAt: clock.now() };
   await db
     .insertInto("payRuleChanges")
-    .values({ ...whose, fromMonth, settings: JSON.stringify(settings) })
+    .values({ ...made, memberId, fromMonth, settings: JSON.stringify(settings) })
     .execute();
 }

@@ -1,11 +1,13 @@
 import { payRulesApi } from "@staff-clock/core/api/pay-rules";
+import { actorOf } from "../http/access.ts";
 import type { Server } from "../http/create-http-server.ts";
 import { emptyAfter } from "../http/empty-reply.ts";
 import { findMember } from "../members/find-member.ts";
 import type { Services } from "../services.ts";
 import { changePayRules, readPayRules } from "./pay-rules.ts";
 
-export function addPayRuleRoutes(server: Server, { db }: Services): void {
+export function addPayRuleRoutes(server: Server, services: Services): void {
+  const { db } = services;
   server.route({
     ...payRulesApi.get,
     config: { access: { record: "workplace", allow: ["manager"] } },
@@ -17,7 +19,7 @@ export function addPayRuleRoutes(server: Server, { db }: Services): void {
   server.route({
     ...payRulesApi.change,
     config: { access: { record: "workplace", allow: ["manager"] } },
-    handler: ({ params, body }) => emptyAfter(changePayRules(db, { workplaceId: params.id }, body)),
+    handler: (request) => emptyAfter(changePayRules(services, actorOf(request), request.body)),
   });
   server.route({
     ...payRulesApi.getForMember,
@@ -31,9 +33,7 @@ export function addPayRuleRoutes(server: Server, { db }: Services): void {
   server.route({
     ...payRulesApi.changeForMember,
     config: { access: { record: "member", allow: ["manager"] } },
-    async handler({ params, body }) {
-      const { workplaceId } = await findMember(db, params.id);
-      return emptyAfter(changePayRules(db, { workplaceId, memberId: params.id }, body));
-    },
+    handler: (request) =>
+      emptyAfter(changePayRules(services, actorOf(request), request.body, request.params.id)),
   });
 }

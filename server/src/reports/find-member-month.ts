@@ -5,6 +5,7 @@ import type { Db } from "../db/database.ts";
 import { findMember } from "../members/find-member.ts";
 import { holidayOn } from "../pay-rates/holidays.ts";
 import type { RatedDay } from "../pay-rates/rate-shifts.ts";
+import { listPayRuleChanges } from "../pay-rules/pay-rules.ts";
 import { detailsOf, ratedDaysOf } from "./member-details.ts";
 import { readMonth, shiftsOfMonth } from "./read-month.ts";
 
@@ -20,6 +21,7 @@ export async function findMemberMonth(
     ...detailsOf(records, member, workDays),
     days: datesOfMonth(month).map((date) => calendarDay(date, workDays)),
     shifts: shiftsOfMonth(records, memberId).toReversed(),
+    payRuleChanges: await listPayRuleChanges(db, member, month, records.period.from),
   };
 }
 

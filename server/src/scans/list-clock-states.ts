@@ -44,8 +44,7 @@ async function findState(services: Services, member: Membership): Promise<ClockS
 }
 
 async function findLastClockedAt(db: Db, memberId: string): Promise<Date | null> {
-  const { rows } = await sql<{
-    at: Date | null;
-  }>`select at from last_clocking(${memberId})`.execute(db);
+  const query = sql<{ at: Date | null }>`select at from last_clocking(${memberId})`;
+  const { rows } = await query.execute(db);
   return rows[0]?.at ?? null;
 }

@@ -12,9 +12,13 @@ import { holdScan } from "./hold-scan.ts";
 import { readFacts, type ArrivedScan, type Facts } from "./scan-facts.ts";
 import { storeScan, type Verdict } from "./store-scan.ts";
 
-const LOST_ITS_TURN = "40001";
+const RAISED_BY_TAKE_TURN = "40001";
 // A shift has the id of the scan that opened it, so a repeat may meet either key first.
 const KEYS_OF_A_SCAN = ["scans_pkey", "shifts_pkey"];
+
+type Write = (locked: Locked) => Promise<unknown>;
+
+class LostTurn extends Error {}
 
 export async function recordScan(
   services: Services,
@@ -33,43 +37,44 @@ async function judgeOnce(services: Services, scan: ArrivedScan): Promise<Verdict
   try {
     return await judge(services, scan);
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError)) throw error;
-    if (error.code === LOST_ITS_TURN) return judgeOnce(services, scan);
-    if (KEYS_OF_A_SCAN.includes(error.constraint ?? "")) return findFirstVerdict(services.db, scan);
+    // A turn is only lost to a write that committed, so trying again comes to an end.
+    if (isLostTurn(error)) return judgeOnce(services, scan);
+    if (isRepeat(error)) return findFirstVerdict(services.db, scan);
     throw error;
   }
 }
 
-/**
- * A usual scan is one read and one write. The write locks the member, and fails if anyone else has
- * had that lock since the read.
- */
+function isLostTurn(error: unknown): boolean {
+  if (error instanceof LostTurn) return true;
+  return error instanceof pg.DatabaseError && error.code === RAISED_BY_TAKE_TURN;
+}
+
+function isRepeat(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && KEYS_OF_A_SCAN.includes(error.constraint ?? "");
+}
+
+/** Reads with no lock. A write to the member's records fails if their turn has moved since. */
 async function judge(services: Services, scan: ArrivedScan): Promise<Verdict> {
   const facts = await readFacts(services.db, scan);
   if (!facts) return storeScan(services.db, scan, UNKNOWN_TAG);
 
   const decision = decideScan(scan, facts, scan.serverTime);
-  if (takesSeveralWrites(decision)) {
-    return underLock(services, facts.memberId, (locked) => judgeUnderLock(locked, scan));
-  }
-  return storeScan(services.db, scan, verdictOf(decision, scan, facts), facts);
+  const verdict = verdictOf(decision, scan, facts);
+  const extraWrite = extraWriteFor(decision, scan);
+  if (!extraWrite) return storeScan(services.db, scan, verdict, facts);
+
+  return underLock(services, facts.memberId, async (locked) => {
+    if (locked.turn !== facts.turn + 1) throw new LostTurn();
+    await extraWrite(locked);
+    return storeScan(locked.db, scan, verdict, { ...facts, turn: locked.turn });
+  });
 }
 
-function takesSeveralWrites(decision: ScanDecision): boolean {
-  if (decision.outcome === "clocked_in") return decision.forgottenShift !== null;
-  return decision.outcome === "held";
-}
+function extraWriteFor(decision: ScanDecision, scan: ArrivedScan): Write | null {
+  if (decision.outcome === "held") return (locked) => holdScan(locked, scan);
 
-async function judgeUnderLock(locked: Locked, scan: ArrivedScan): Promise<Verdict> {
-  const facts = await readFacts(locked.db, scan);
-  if (!facts) return storeScan(locked.db, scan, UNKNOWN_TAG);
-
-  const decision = decideScan(scan, facts, scan.serverTime);
-  if (decision.outcome === "held") await holdScan(locked, scan);
-  if (decision.outcome === "clocked_in" && decision.forgottenShift) {
-    await stopWithNoEnd(locked.db, decision.forgottenShift);
-  }
-  return storeScan(locked.db, scan, verdictOf(decision, scan, facts), facts);
+  const forgottenShift = decision.outcome === "clocked_in" && decision.forgottenShift;
+  return forgottenShift ? ({ db }) => stopWithNoEnd(db, forgottenShift) : null;
 }
 
 function verdictOf(decision: ScanDecision, scan: ArrivedScan, facts: Facts): Verdict {

@@ -38,8 +38,8 @@ const FACTS = `
     (select coalesce(json_agg(shift), '[]') from recent_shifts(workplace_id, members.id) as shift
     ) as recent_shifts
   from tags join members using (workplace_id)
-  where uid = $1 and not retired and $2 in (user_id, former_user_id)
-  order by member_removed
+  where uid = $1 and not retired and (user_id = $2 or $2 = any(former_user_ids))
+  order by user_id is distinct from $2, members.created_at desc
   limit 1`;
 
 /** The member whom the tag picks out for this user, and all that the scan table asks about them. */

@@ -54,21 +54,41 @@ test("a change after the export shows on the report", async () => {
   expect(await see(/Hours: \u200E-1\.00/)).toBeOnTheScreen();
 });
 
-test("My shifts shows the rates, and the legal notice on its day", async () => {
-  const { cafe, dana } = await aCafeWithShift(at("21:00"));
+async function openMyShifts({ cafe, dana }) {
   await aPhone(cafe.server, dana);
-
   await openTab("My shifts");
+}
+
+test("My shifts shows the hours at each rate", async () => {
+  await openMyShifts(await aCafeWithShift(at("21:00")));
 
   expect(await labelled("Overtime 150%: 3.00")).toBeOnTheScreen();
+});
+
+test("My shifts says who changed the rest day after the month began", async () => {
+  const { cafe, manager, dana } = await aCafeWithShift(at("16:00"));
+  await ok(
+    manager.patch(`/members/${dana.memberId}/pay-rules`, { fromMonth: "2026-10", restDay: 5 }),
+  );
+
+  await openMyShifts({ cafe, dana });
+
+  expect(await see(/Maya.* changed the pay rules/)).toBeOnTheScreen();
+  expect(await see(/Weekly rest day: Fri/)).toBeOnTheScreen();
+});
+
+test("My shifts shows a legal notice on its day", async () => {
+  await openMyShifts(await aCafeWithShift(at("21:00")));
+
   expect(await see("Work day over 12 h")).toBeOnTheScreen();
 });
 
 test("22 shifts of 7 h 20 min are 161.33 on screen", async () => {
   const cafe = await aCafe();
   const dana = await anEmployee(cafe);
-  for (let day = 10; day < 32; day += 1)
+  for (let day = 10; day < 32; day += 1) {
     await dana.work(at("08:00", `2026-10-${day}`), at("15:20", `2026-10-${day}`));
+  }
 
   await openLastMonthsReport(cafe);
 

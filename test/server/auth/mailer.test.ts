@@ -12,7 +12,7 @@ test("a Hebrew code mail arrives whole, from the configured sender", async () =>
     {
       from: { text: "clock@example.com" },
       to: { text: "dana@example.com" },
-      subject: "קוד הכניסה שלך: 012345",
+      subject: "קוד ההתחברות שלך: 012345",
     },
   ]);
 });

@@ -70,6 +70,14 @@ describe("a fresh code that another login uses", () => {
     expect((await dana.scan("out", { deviceTime: at("16:00") })).body.outcome).toBe("held");
   });
 
+  test("still holds that scan after the records move a second time", async () => {
+    const { cafe, dana } = await aMovedMember();
+    const thirdLogin = await aUser(cafe.server);
+    await ok(thirdLogin.post("/invites/accept", await reinvite(cafe, dana.memberId)));
+
+    expect((await dana.scan("out", { deviceTime: at("16:00") })).body.outcome).toBe("held");
+  });
+
   test("is told to the old address", async () => {
     const { cafe, dana } = await aMovedMember();
 

@@ -57,3 +57,24 @@ test.each([
 
   expect(reply).toMatchObject({ status: 400, body: { field } });
 });
+
+test("a change made before a month began is not flagged in it", async () => {
+  const cafe = await aCafe();
+  const dana = await anEmployee(cafe);
+
+  await ok(change(cafe, { fromMonth: "2026-10", daysPerWeek: 5 }));
+
+  expect((await dana.month("2026-11")).payRuleChanges).toEqual([]);
+});
+
+test("a colleague's month does not show a change of someone's rest day", async () => {
+  const cafe = await aCafe();
+  const dana = await anEmployee(cafe);
+  const omer = await anEmployee(cafe, "Omer");
+
+  await ok(
+    cafe.manager.patch(`/members/${dana.memberId}/pay-rules`, { fromMonth: "2026-10", restDay: 5 }),
+  );
+
+  expect((await omer.month()).payRuleChanges).toEqual([]);
+});

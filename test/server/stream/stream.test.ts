@@ -35,6 +35,19 @@ test("a clock-out takes the shift off the stream", async () => {
   await eventually(() => expect(stream.namesOnShift()).toEqual([]));
 });
 
+test.each([
+  ["a tag's switch", ({ manager, tag }) => manager.patch(`/tags/${tag.id}`, { active: false })],
+  ["an export", (cafe) => cafe.export()],
+])("%s wakes the managers' screens", async (_, change) => {
+  const cafe = await aCafe();
+  const stream = await watchStream(cafe, cafe.manager);
+  const heardBefore = stream.messages.length;
+
+  await change(cafe);
+
+  await eventually(() => expect(stream.messages.length).toBeGreaterThan(heardBefore));
+});
+
 test("a quiet stream still sends heartbeats", async () => {
   const cafe = await aCafe();
   const stream = await watchStream(cafe, cafe.manager);

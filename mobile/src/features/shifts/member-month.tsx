@@ -13,6 +13,7 @@ import { Figure } from "../../ui/figure.tsx";
 import { Card, Row } from "../../ui/layout.tsx";
 import { List } from "../../ui/list.tsx";
 import { EmptyState } from "../../ui/states.tsx";
+import { PayRuleNotice } from "../pay-rules/pay-rule-notice.tsx";
 import { ExportButton } from "../report/export-button.tsx";
 import { MonthSwitcher, useShownMonth } from "../report/month-switcher.tsx";
 import { RateTotals } from "../report/rate-totals.tsx";
@@ -75,6 +76,9 @@ function Summary({ month }: { month: Month }): ReactNode {
       </Row>
       <DayBars month={month} />
       <RateTotals minutesByRate={month.minutesByRate} />
+      {month.payRuleChanges.map((change) => (
+        <PayRuleNotice key={change.id} change={change} />
+      ))}
       <ExportButton
         look="secondary"
         fetchReport={(api) => api.call(reportsApi.getMemberReport, { params })}

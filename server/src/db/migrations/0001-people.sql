@@ -57,8 +57,8 @@ create table members (
   id uuid primary key default gen_random_uuid(),
   workplace_id uuid not null references workplaces,
   user_id uuid references users,
-  -- The login that a new invite code replaced. Its phone may still hold scans.
-  former_user_id uuid,
+  -- The logins that new invite codes replaced. Their phones may still hold scans.
+  former_user_ids uuid[] not null default '{}',
   display_name text not null check (char_length(display_name) between 1 and 80),
   namesake_number integer not null default 1,
   distinct_name text not null generated always as (

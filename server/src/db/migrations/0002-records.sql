@@ -95,6 +95,7 @@ language sql stable as $$
   order by start_at
 $$;
 
+-- It returns a table so that PostgreSQL plans it as part of the calling query.
 create function last_clocking(member uuid) returns table (at timestamptz) language sql stable as $$
   select max(scanned_at) from scans
   where member_id = member and outcome in ('clocked_in', 'clocked_out')

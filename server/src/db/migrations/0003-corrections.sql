@@ -30,6 +30,7 @@ create unique index one_pending_request on correction_requests (workplace_id, sh
   where state = 'pending';
 create index on correction_requests (shift_id);
 create index on correction_requests (by_member, coalesce(decided_at, 'infinity'));
+create index on correction_requests (by_member) where shift_id is null;
 create index on correction_requests (decided_by);
 create index on correction_requests (start_scan_id) where start_scan_id is not null;
 create index on correction_requests (end_scan_id) where end_scan_id is not null;

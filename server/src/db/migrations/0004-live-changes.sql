@@ -16,6 +16,10 @@ create trigger announce_change after insert or update on correction_requests
   for each row execute function announce_change();
 create trigger announce_change after insert or update on audit_entries
   for each row execute function announce_change();
+create trigger announce_change after insert or update on tags
+  for each row execute function announce_change();
+create trigger announce_change after insert or update on invites
+  for each row execute function announce_change();
 
 -- Makes the stream check its viewers again, and drop the one who signed out.
 create function announce_sign_out() returns trigger language plpgsql as $$

@@ -6,7 +6,9 @@ create table pay_rule_changes (
   -- Null for a change to the whole workplace.
   member_id uuid references members on delete cascade,
   from_month text not null check (from_month ~ '^\d{4}-\d\d$'),
-  settings jsonb not null
+  settings jsonb not null,
+  author_name text not null,
+  created_at timestamptz not null
 );
 create index on pay_rule_changes (workplace_id);
 
@@ -20,3 +22,8 @@ create table report_exports (
   differences jsonb not null,
   primary key (workplace_id, month, number)
 );
+
+create trigger announce_change after insert on pay_rule_changes
+  for each row execute function announce_change();
+create trigger announce_change after insert on report_exports
+  for each row execute function announce_change();
