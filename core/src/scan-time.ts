@@ -27,7 +27,9 @@ export function timeScan({ deviceTime, sentAt, serverAheadMs }: PhoneTimes, now:
   const asShownOnPhone = serverAheadMs === undefined ? byAge : addMs(deviceTime, serverAheadMs);
 
   // If the two disagree, the clock was set while the scan waited, and its age means nothing.
-  const clockMoved = Math.abs(msBetween(byAge, asShownOnPhone)) > CLOCK_DRIFT_ALLOWED_MS;
+  const disagree = Math.abs(msBetween(byAge, asShownOnPhone)) > CLOCK_DRIFT_ALLOWED_MS;
+  const sentBeforeMade = serverAheadMs !== undefined && ageMs < -LATE_AFTER_MS;
+  const clockMoved = disagree || sentBeforeMade;
 
   const scannedAt = between1970And(now, clockMoved ? asShownOnPhone : byAge);
   return { scannedAt, clockMoved, late: isLate(scannedAt, now) };

@@ -1,4 +1,3 @@
-import { HOUR_MS } from "@staff-clock/core/time";
 import { LONGEST_WAIT_MS } from "@staff-clock/mobile/api/backoff.ts";
 import { onPeriodicWake } from "@staff-clock/mobile/background.ts";
 import { PATIENCE_MS } from "@staff-clock/mobile/outbox/outbox.ts";
@@ -6,43 +5,7 @@ import { createServices } from "@staff-clock/mobile/services.ts";
 import { aCafe, anEmployee, aUid, aUser } from "../../support/cafe.ts";
 import { at, iso } from "../../support/clock.ts";
 import { eventually } from "../../support/eventually.ts";
-import { aHeadlessPhone } from "../../support/headless-phone.ts";
-import { ok } from "../../support/server.ts";
-
-const NEXT_DAY = "2026-10-06";
-
-async function danasPhone(options) {
-  const cafe = await aCafe();
-  const dana = await anEmployee(cafe);
-  const phone = await aHeadlessPhone(cafe, dana, options);
-  const stored = async () =>
-    (await phone.device.outboxStore.readAll()).map((text) => JSON.parse(text));
-  const minutesPaid = async () =>
-    (await cafe.export()).members[0].shifts.map(({ minutes }) => minutes);
-  return { cafe, dana, phone, world: phone.world, stored, minutesPaid };
-}
-
-/** In at 08:00, out at 12:00, in at 17:00 and out at 22:00, offline from the given scan on. */
-async function aSplitShift({ offlineFrom }) {
-  const made = await danasPhone();
-  for (const [time, intent] of [
-    ["08:00", "in"],
-    ["12:00", "out"],
-    ["17:00", "in"],
-    ["22:00", "out"],
-  ]) {
-    if (time === offlineFrom) made.world.setOnline(false);
-    await made.phone.scanAt(at(time), intent);
-  }
-  return made;
-}
-
-async function anOfflineScanIn(options) {
-  const made = await danasPhone(options);
-  made.world.setOnline(false);
-  await made.phone.scanAt(at("09:00"), "in");
-  return made;
-}
+import { anOfflineScanIn, danasPhone } from "./danas-phone.ts";
 
 const replyOf = (status, body) => async () => ({
   ok: status === 200,
@@ -154,95 +117,4 @@ test("another workplace's tag clocks by that workplace's state", async () => {
   await phone.services.sync();
 
   expect((await phone.scanAt(at("12:00"), "in", bar.tag.uid)).outcome).toBe("clocked_out");
-});
-
-test("four offline scans sent that night pay 4 + 5 hours", async () => {
-  const { phone, minutesPaid } = await aSplitShift({ offlineFrom: "08:00" });
-
-  await phone.reconnectAt(at("23:00"));
-
-  expect(await minutesPaid()).toEqual([240, 300]);
-});
-
-test("the same four sent next morning are one request and one closed shift", async () => {
-  const { cafe, phone, minutesPaid } = await aSplitShift({ offlineFrom: "08:00" });
-
-  await phone.reconnectAt(at("10:00", NEXT_DAY));
-
-  expect((await cafe.approvals()).requests).toMatchObject([
-    { proposedStart: iso("08:00"), proposedEnd: iso("12:00") },
-  ]);
-  expect(await minutesPaid()).toEqual([300]);
-});
-
-test("three of them sent next afternoon are a claim and one closed shift, never 14 hours", async () => {
-  const { cafe, phone, minutesPaid } = await aSplitShift({ offlineFrom: "12:00" });
-
-  await phone.reconnectAt(at("14:00", NEXT_DAY));
-
-  expect((await cafe.approvals()).requests).toMatchObject([
-    { kind: "exit_claim", proposedEnd: iso("12:00") },
-  ]);
-  expect(await minutesPaid()).toEqual([300]);
-});
-
-test("an offline exit that arrives after the manager's close opens nothing, and shows as a request", async () => {
-  const { cafe, dana, phone, world } = await danasPhone();
-  const { shift } = await phone.scanAt(at("08:00"), "in");
-  world.setOnline(false);
-  await phone.scanAt(at("16:00"), "out");
-  cafe.clock.set(at("16:05"));
-  await ok(cafe.manager.edit(shift, { endAt: at("16:05") }));
-
-  await phone.reconnectAt(at("18:00"));
-
-  expect((await dana.month()).shifts).toMatchObject([{ status: "closed", endAt: iso("16:05") }]);
-  expect((await cafe.approvals()).requests).toMatchObject([
-    { shiftId: shift.id, proposedEnd: iso("16:00") },
-  ]);
-});
-
-test("a phone an hour slow gains and loses nothing", async () => {
-  const { cafe, phone } = await anOfflineScanIn({ clockOffMs: -HOUR_MS });
-
-  await phone.reconnectAt(at("09:05"));
-
-  expect(await cafe.openShifts()).toMatchObject([{ startAt: iso("09:00"), startSyncedLate: true }]);
-});
-
-test.each([3, -3])("a scan is held if the phone's clock then moves by %i hours", async (hours) => {
-  const { phone, world, stored } = await anOfflineScanIn();
-  world.clockOffMs = hours * HOUR_MS;
-
-  await phone.reconnectAt(at("10:00"));
-
-  expect(await stored()).toMatchObject([{ kind: "held_scan", cause: "clock_moved" }]);
-});
-
-test("scans that wait through a reset of the clock are all held, at their true times", async () => {
-  const { cafe, phone, world } = await aSplitShift({ offlineFrom: "08:00" });
-  world.clockOffMs = -48 * HOUR_MS;
-
-  await phone.reconnectAt(at("23:00"));
-
-  expect((await cafe.approvals()).requests).toMatchObject([
-    { proposedStart: iso("08:00"), proposedEnd: iso("12:00") },
-    { proposedStart: iso("17:00"), proposedEnd: iso("22:00") },
-  ]);
-});
-
-test("a live scan counts, even just after the phone's clock was set", async () => {
-  const { phone, world } = await danasPhone();
-  world.clockOffMs = HOUR_MS;
-
-  expect((await phone.scanAt(at("08:00"), "in")).outcome).toBe("clocked_in");
-});
-
-test("a waiting scan does not pass as live when the clock is set back by as long as it waited", async () => {
-  const { cafe, phone, world } = await anOfflineScanIn();
-  world.clockOffMs = -2 * HOUR_MS;
-
-  await phone.reconnectAt(at("11:00:30"));
-
-  expect((await cafe.approvals()).requests).toMatchObject([{ proposedStart: iso("09:00") }]);
 });
