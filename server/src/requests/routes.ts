@@ -1,15 +1,11 @@
 import { requestsApi } from "@staff-clock/core/api/requests";
-import { addMs, DAY_MS } from "@staff-clock/core/time";
 import type { Server } from "../http/create-http-server.ts";
 import { emptyAfter } from "../http/empty-reply.ts";
 import { writeRecords } from "../http/write-records.ts";
 import type { Services } from "../services.ts";
 import { decideRequest, withdrawRequest } from "./decide-request.ts";
-import { findRequest, listRequestsSince } from "./find-requests.ts";
+import { findRequest, listOwnRequests } from "./find-requests.ts";
 import { claimExit, requestCorrection, requestMissingShift } from "./make-request.ts";
-
-// Older requests are still in their shifts' logs.
-const LISTED_FOR_MS = 180 * DAY_MS;
 
 export function addRequestRoutes(server: Server, services: Services): void {
   server.route({
@@ -33,8 +29,7 @@ export function addRequestRoutes(server: Server, services: Services): void {
   server.route({
     ...requestsApi.listOwn,
     config: { access: { record: "member", allow: ["owner"] } },
-    handler: ({ params }) =>
-      listRequestsSince(services.db, params.id, addMs(services.clock.now(), -LISTED_FOR_MS)),
+    handler: ({ params }) => listOwnRequests(services.db, params.id, services.clock.now()),
   });
   server.route({
     ...requestsApi.get,
