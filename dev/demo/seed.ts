@@ -43,8 +43,9 @@ export async function seedDemoCafe(services: Services): Promise<void> {
     const userId = await hire(atOpening, workplace.id, employee);
     const shifts = await workRota(services, userId, employee, opening);
     const unlucky = shifts.at(UNLUCKY_SHIFT);
-    if (maya && unlucky && employee.mishap)
+    if (maya && unlucky && employee.mishap) {
       await stageMishap(services, maya.id, unlucky, employee.mishap);
+    }
   }
 }
 

@@ -32,7 +32,7 @@ test("a database that cannot be used stops the start with one line that names DA
   expect(server.output()).toMatch(/^Cannot start: .*DATABASE_URL.*does not exist\)\n$/);
 });
 
-test("two processes start at once on one empty database, and share its sign-ins", async () => {
+test("two processes that start at once on one empty database act as one server", async () => {
   const { smtp, settings } = await workingSettings();
   const [first, second] = await Promise.all([aServerProcess(settings), aServerProcess(settings)]);
   const email = "maya@example.com";

@@ -45,8 +45,9 @@ export function afterLocationNews(
   news: LocationNews,
   time: ServerTime,
 ): ClockState {
-  if (news.kind === "area_exit")
+  if (news.kind === "area_exit") {
     return withShift(state, news.shiftId, { leftAreaAt: time.timeOf(news) });
+  }
   return news.memberId === state.memberId ? { ...state, locationConsent: news.consent } : state;
 }
 

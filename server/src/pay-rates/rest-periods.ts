@@ -27,8 +27,9 @@ function holidayFrom(eve: string, place: Place): Period | null {
   const date = addDays(eve, 1);
   const holiday = holidayOn(date);
   if (!holiday) return null;
-  if (holiday !== "independence_day")
+  if (holiday !== "independence_day") {
     return { from: entryOn(eve, place), until: nightfallOn(date, place) };
+  }
 
   const evening = (day: string): Date => instantAt(day, INDEPENDENCE_DAY_STARTS_AT, place.timezone);
   return { from: evening(eve), until: evening(date) };

@@ -51,13 +51,22 @@ test("a manager who is demoted loses the manager's screens at once", async () =>
   expect(await see("Off shift")).toBeOnTheScreen();
 });
 
-test("a removed member can answer an edit, but not clock", async () => {
+async function aRemovedMembersPhone() {
   const { cafe, manager, dana } = await aCafeWithEdit();
   await ok(manager.remove(dana));
-
   await aPhone(cafe.server, dana);
+}
+
+test("a removed member can still answer an edit", async () => {
+  await aRemovedMembersPhone();
 
   expect(await control("A change awaits your answer")).toBeOnTheScreen();
+});
+
+test("a removed member is told so in place of the clock button", async () => {
+  await aRemovedMembersPhone();
+
+  expect(await see("You're no longer on this workplace's staff.")).toBeOnTheScreen();
   await seeNo("Hold phone to tag");
 });
 

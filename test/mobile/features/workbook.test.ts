@@ -125,14 +125,20 @@ test("the last sheet states the settings that were applied", async () => {
   expect(rows).toContainEqual({ Topic: "Weekly rest starts", Details: "Friday at 15:00" });
 });
 
-test("a corrected month's file is named as a new version, and lists the differences", async () => {
+async function exportAfterACorrection() {
   const { cafe, manager, shift } = await aCafeWithShift(at("16:00"));
   await cafe.export();
   await ok(manager.edit(shift, { endAt: at("17:30") }));
+  return exportOctober(cafe);
+}
 
-  const { name, rowsOf } = await exportOctober(cafe);
+test("a corrected month's file is named as a new version", async () => {
+  expect((await exportAfterACorrection()).name).toBe("Café Nona 2026-10 v2.xlsx");
+});
 
-  expect(name).toBe("Café Nona 2026-10 v2.xlsx");
+test("a corrected month's file lists the differences", async () => {
+  const { rowsOf } = await exportAfterACorrection();
+
   expect(rowsOf("Warnings and rules")).toContainEqual({
     Topic: "Changed since version 1",
     Name: "Dana",
@@ -162,6 +168,7 @@ test("a file made before the month is over says so", async () => {
 test("every sheet prints one page wide", async () => {
   const { sheets } = await exportOctober(await aCafe());
 
-  for (const { pageSetup } of sheets)
+  for (const { pageSetup } of sheets) {
     expect(pageSetup).toMatchObject({ fitToPage: true, fitToHeight: 0 });
+  }
 });

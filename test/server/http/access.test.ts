@@ -27,8 +27,9 @@ describe.each(CALLERS)("the caller “%s”", (who) => {
       const { method, url } = made.requestFor(route);
       const reply = await caller[method.toLowerCase()](url, body);
       if (!DENIALS.includes(reply.body.code)) entered.push(route);
-      if (url === "/auth/sign-out" && caller.email)
+      if (url === "/auth/sign-out" && caller.email) {
         caller = await aUser(made.cafe.server, caller.email);
+      }
     }
 
     expect(entered).toEqual(

@@ -47,13 +47,22 @@ function monthsOf({ firstDate, steps, rules }) {
   });
 }
 
-test("the six rates add up to the minutes of the month's shifts, and none is negative", () =>
+test("the six rates add up to the minutes of the month's shifts", () =>
   fc.assert(
     fc.property(anyRota, (rota) => {
       for (const { minutesByRate, shifts } of monthsOf(rota)) {
         const figures = Object.values(minutesByRate);
         expect(sum(figures)).toBe(sumBy(shifts, ({ minutes }) => minutes));
-        expect(Math.min(...figures)).toBeGreaterThanOrEqual(0);
+      }
+    }),
+    SEEDED,
+  ));
+
+test("no rate has negative minutes", () =>
+  fc.assert(
+    fc.property(anyRota, (rota) => {
+      for (const { minutesByRate } of monthsOf(rota)) {
+        expect(Math.min(...Object.values(minutesByRate))).toBeGreaterThanOrEqual(0);
       }
     }),
     SEEDED,

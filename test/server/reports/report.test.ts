@@ -83,8 +83,9 @@ test("a week's 42 hours are counted across the edge of the month", async () => {
 test("a report takes the same number of queries for one person as for five", async () => {
   const cafe = await aCafe();
   async function queriesAfterHiring(count) {
-    for (let hired = 0; hired < count; hired += 1)
+    for (let hired = 0; hired < count; hired += 1) {
       await (await anEmployee(cafe)).work(at("08:00"), at("16:00"));
+    }
     const transformResult = jest.fn(async ({ result }) => result);
     await buildReport(
       cafe.db.withPlugin({ transformQuery: ({ node }) => node, transformResult }),

@@ -29,8 +29,9 @@ export function ScanButtons({ openShift, now, scanner }: Props): ReactNode {
   const { t } = useTranslation();
   const isStateUnknown = useIsUnknownTagWaiting() && !scanner.busy;
   const isForgotten = openShift !== null && isDoubtful(openShift, now);
-  if (!isStateUnknown && !isForgotten)
+  if (!isStateUnknown && !isForgotten) {
     return <RoundButton intent={openShift ? "out" : "in"} scanner={scanner} />;
+  }
 
   const canStillEnd = !openShift || msBetween(openShift.startAt, now) <= MAX_SHIFT_MS;
   const shared = { icon: "radio-outline", disabled: scanner.busy } as const;

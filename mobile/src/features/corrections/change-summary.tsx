@@ -41,8 +41,9 @@ function Response({ change }: { change: Change }): ReactNode {
   if (!change.respondedAt) return null;
 
   const when = format.dayAndTime(change.respondedAt);
-  if (change.employeeResponse === "accepted")
+  if (change.employeeResponse === "accepted") {
     return <Text color="accent">{t("log.accepted", { when })}</Text>;
+  }
   return (
     <>
       <Text variant="strong" color="attention">

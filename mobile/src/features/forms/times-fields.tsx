@@ -79,8 +79,9 @@ function Length({
 }: PickedTimes & { onLeaveOpen: (() => void) | null }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!endAt && onLeaveOpen)
+  if (!endAt && onLeaveOpen) {
     return <Banner tone="neutral" icon="play" title={t("times.staysOpen")} />;
+  }
   if (!startAt || !endAt || endAt <= startAt) return null;
 
   const title = t("times.length", { length: format.length(minutesBetween(startAt, endAt)) });

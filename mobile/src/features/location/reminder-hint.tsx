@@ -19,8 +19,9 @@ export function ReminderHint({ consent }: { consent: ClockState["locationConsent
     enabled: consent === "granted",
   });
 
-  if (consent !== "granted")
+  if (consent !== "granted") {
     return <Hint cause="declined" onFix={() => router.navigate("/location-consent")} />;
+  }
   if (!obstacle) return null;
   return <Hint cause={obstacle} onFix={() => void mend(device, obstacle).then(sync, sync)} />;
 }

@@ -34,10 +34,11 @@ export function ExportState({ report: { lastExport, changesSinceExport } }: Prop
     name,
     when: format.dayAndTime(lastExport.createdAt),
   });
-  if (changesSinceExport.length === 0)
+  if (changesSinceExport.length === 0) {
     return (
       <Banner tone="neutral" icon="document-text" title={t("report.unchanged")} detail={detail} />
     );
+  }
   return (
     <Banner tone="attention" icon="document-text" title={t("report.changed")} detail={detail} />
   );

@@ -35,7 +35,8 @@ function notesOn(
   const isTheirs = (each: { memberId: string }): boolean => each.memberId === memberId;
   const notes: string[] = [];
   if (warnings.some(isTheirs)) notes.push(t("workbook.seeWarnings"));
-  if (version?.differences.some(isTheirs))
+  if (version?.differences.some(isTheirs)) {
     notes.push(t("workbook.changedSince", { number: version.number - 1 }));
+  }
   return notes.join("; ");
 }

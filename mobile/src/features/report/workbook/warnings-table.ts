@@ -61,8 +61,9 @@ function warningLines({ warnings, month, madeAt, timezone }: FullReport, t: TFun
   const lines: Line[] = warnings.map(({ displayName: name, at, kind }) => {
     return { topic, name, at, details: t(`workbook.warned.${kind}`) };
   });
-  if (monthOf(madeAt, timezone) <= month)
+  if (monthOf(madeAt, timezone) <= month) {
     lines.push({ topic, at: madeAt, details: t("workbook.notOver") });
+  }
   return lines.length > 0 ? lines : [{ topic: t("workbook.noWarnings"), details: "" }];
 }
 
