@@ -4,7 +4,7 @@ import type { Shift } from "@staff-clock/core/api/shifts";
 import { openShiftAmong } from "@staff-clock/core/scan-table";
 import { MINUTE_MS } from "@staff-clock/core/time";
 import { useMutation } from "@tanstack/react-query";
-import { useFocusEffect, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 import { useCallback, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollViewInstance } from "react-native";
@@ -16,6 +16,7 @@ import { Button } from "../../ui/button.tsx";
 import { Screen, Scroll } from "../../ui/screen.tsx";
 import { Failure, Loading } from "../../ui/states.tsx";
 import { useNow } from "../../ui/use-now.ts";
+import { useWhileInView } from "../../ui/use-while-in-view.ts";
 import { ReminderHint } from "../location/reminder-hint.tsx";
 import { useAskConsentOnce } from "../location/use-ask-consent-once.ts";
 import { useMembership, useThisMonth } from "../workplace/membership.ts";
@@ -36,7 +37,7 @@ export function ClockScreen(): ReactNode {
   // Read here too, so that My shifts has it offline even if it was never opened.
   useRead(reportsApi.getMemberMonth, { id, month: useThisMonth() }, KEPT_OFFLINE);
   const { mutate: refresh, isError } = useMutation({ mutationFn: useServices().lastKnown.refresh });
-  useFocusEffect(useCallback(() => refresh(), [refresh]));
+  useWhileInView(useCallback(() => refresh(), [refresh]));
 
   const unknown = isError ? (
     <Failure message={t("common.unreachable")} onRetry={refresh} />

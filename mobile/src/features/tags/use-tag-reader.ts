@@ -1,8 +1,8 @@
-import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { NfcProblem } from "../../device/device.ts";
 import { useServices } from "../../services-context.ts";
+import { useWhileInView } from "../../ui/use-while-in-view.ts";
 
 export interface TagReader {
   state: "idle" | "reading" | NfcProblem;
@@ -23,7 +23,7 @@ export function useTagReader(): TagReader {
   }, []);
 
   // Android's read has no timeout, and would otherwise outlive the screen.
-  useFocusEffect(useCallback(() => cancel, [cancel]));
+  useWhileInView(useCallback(() => cancel, [cancel]));
 
   async function read(): Promise<string | null> {
     cancel();
