@@ -44,7 +44,7 @@ async function listNeighbours({ db, owner }: Locked, shift: Candidate): Promise<
     .selectFrom("shifts")
     .select(["id", "startAt", "endAt", "claimedEndAt"])
     .where("memberId", "=", owner.memberId)
-    .where("status", "<>", "voided")
+    .where("status", "<>", sql.lit("voided"))
     .where("startAt", "<=", shift.endAt ?? shift.startAt)
     .orderBy("startAt", "desc")
     .limit(sql.lit(NEIGHBOURS))
