@@ -66,7 +66,7 @@ function Header({ title, subtitle, place, action }: Omit<Props, "children">): Re
       {place === "inner" && (
         <IconButton icon="arrow-back" label={t("common.back")} onPress={goBack} />
       )}
-      <Column fill>
+      <Column fill style={place === "inner" && !action && styles.lastInHeader}>
         <Text variant="title" role="heading" numberOfLines={2}>
           {title}
         </Text>
@@ -129,6 +129,7 @@ export function useGoBack(): () => void {
 const styles = StyleSheet.create({
   header: { minHeight: 64, paddingStart: SPACE.l, paddingEnd: SPACE.xs, paddingVertical: SPACE.s },
   innerHeader: { paddingStart: SPACE.xs },
+  lastInHeader: { paddingEnd: SPACE.m },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
   footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },

@@ -4,11 +4,11 @@ import type { ClockEvent, ShiftDetail } from "@staff-clock/core/api/shifts";
 import { msBetween } from "@staff-clock/core/time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, Row } from "../../ui/layout.tsx";
+import { Row } from "../../ui/layout.tsx";
 import { Pill } from "../../ui/pill.tsx";
 import { Section } from "../../ui/section.tsx";
 import { Text } from "../../ui/text.tsx";
-import { TimelineStep } from "../../ui/timeline.tsx";
+import { Timeline, TimelineStep } from "../../ui/timeline.tsx";
 import { ChangeSummary } from "../corrections/change-summary.tsx";
 import { isFromHeldScan } from "../corrections/request-kind.ts";
 import { RequestState, RequestSummary } from "../corrections/request-summary.tsx";
@@ -47,7 +47,7 @@ export function ShiftLog({
   steps.sort((first, second) => msBetween(second.at, first.at));
   return (
     <Section title={t("log.title")}>
-      <Column>{steps.map(({ step }) => step)}</Column>
+      <Timeline steps={steps.map(({ step }) => step)} />
     </Section>
   );
 }
