@@ -4,7 +4,7 @@ import type { Db } from "../db/database.ts";
 import type { Services } from "../services.ts";
 import { NAME_COLUMN } from "./find-member.ts";
 
-export type Owner = Pick<Shift, "workplaceId" | "memberId" | "displayName">;
+type Owner = Pick<Shift, "workplaceId" | "memberId" | "displayName">;
 
 /** A transaction that holds the lock on the member whose records it writes. */
 export interface Locked {

@@ -11,7 +11,7 @@ const NIGHT = { from: "22:00", until: "06:00" };
 // A rest from two evenings back can still be running, and a shift can reach tomorrow evening.
 const NEARBY_DAYS = [-2, -1, 0, 1];
 
-export interface DateFacts {
+interface DateFacts {
   weekday: number;
   /** The date of its week's Sunday. */
   week: string;
