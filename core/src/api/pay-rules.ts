@@ -33,6 +33,7 @@ export const payRuleChangeSchema = z.object({
   id: z.number(),
   authorName: z.string(),
   createdAt: instantSchema,
+  fromMonth: z.string(),
   settings: memberPayRulesSchema.partial(),
 });
 export type PayRuleChange = z.infer<typeof payRuleChangeSchema>;

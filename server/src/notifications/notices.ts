@@ -64,6 +64,11 @@ export const NOTICES = {
     en: ({ date }) => ["Reply to your dispute", `A manager replied about ${date}`],
     he: ({ date }) => ["תשובה לערעור", `התקבלה תשובה לגבי המשמרת מ־${date}`],
   },
+  pay_rules_changed: {
+    ...TO_EMPLOYEE,
+    en: ({ date }) => ["Pay rules changed", `The change applies to your hours from ${date}`],
+    he: ({ date }) => ["כללי החישוב שונו", `השינוי חל על השעות שלך החל מ־${date}`],
+  },
   left_area: {
     to: "managers",
     channelId: "reminders",

@@ -13,7 +13,7 @@ export interface PushJob {
 
 /** Queued in the caller's transaction: a change and its notification commit together or not at all. */
 export async function notify(
-  { db, jobs, owner }: Locked,
+  { db, jobs, owner }: Pick<Locked, "db" | "jobs"> & { owner: { memberId: string } },
   kind: NoticeKind,
   { shiftId, at }: { shiftId: string | null; at: Date },
 ): Promise<void> {

@@ -1,8 +1,6 @@
 import type { MemberPayRules, PayRuleChange } from "@staff-clock/core/api/pay-rules";
 import { WEEKDAYS } from "@staff-clock/core/calendar";
 import type { Db } from "../db/database.ts";
-import { findMember } from "../members/find-member.ts";
-import type { Services } from "../services.ts";
 
 export const DEFAULT_PAY_RULES: MemberPayRules = {
   daysPerWeek: 6,
@@ -38,26 +36,11 @@ export function listPayRuleChanges(
 ): Promise<PayRuleChange[]> {
   return db
     .selectFrom("payRuleChanges")
-    .select(["id", "authorName", "createdAt", "settings"])
+    .select(["id", "authorName", "createdAt", "fromMonth", "settings"])
     .where("workplaceId", "=", member.workplaceId)
     .where((change) => change("memberId", "is", null).or("memberId", "=", member.id))
     .where("fromMonth", "<=", month)
     .where("createdAt", ">=", since)
     .orderBy("id")
-    .execute();
-}
-
-/** With no member, for the author's whole workplace. */
-export async function changePayRules(
-  { db, clock }: Services,
-  authorId: string,
-  { fromMonth, ...settings }: Partial<MemberPayRules> & { fromMonth: string },
-  memberId?: string,
-): Promise<void> {
-  const { workplaceId, displayName: authorName } = await findMember(db, authorId);
-  const made = { workplaceId, authorName, createdAt: clock.now() };
-  await db
-    .insertInto("payRuleChanges")
-    .values({ ...made, memberId, fromMonth, settings: JSON.stringify(settings) })
     .execute();
 }

@@ -4,7 +4,8 @@ import type { Server } from "../http/create-http-server.ts";
 import { emptyAfter } from "../http/empty-reply.ts";
 import { findMember } from "../members/find-member.ts";
 import type { Services } from "../services.ts";
-import { changePayRules, readPayRules } from "./pay-rules.ts";
+import { changePayRules } from "./change-pay-rules.ts";
+import { readPayRules } from "./pay-rules.ts";
 
 export function addPayRuleRoutes(server: Server, services: Services): void {
   const { db } = services;

@@ -1,5 +1,6 @@
-import { aCafe, anEmployee } from "../../support/cafe.ts";
+import { aCafe, aCafeWithShift, anEmployee } from "../../support/cafe.ts";
 import { at } from "../../support/clock.ts";
+import { aPushPhone } from "../../support/push.ts";
 import { ok } from "../../support/server.ts";
 
 const change = (cafe, body) => cafe.manager.patch(`${cafe.path}/pay-rules`, body);
@@ -77,4 +78,16 @@ test("a colleague's month does not show a change of someone's rest day", async (
   );
 
   expect((await omer.month()).payRuleChanges).toEqual([]);
+});
+
+test.each([
+  ["2026-10", ["Pay rules changed"]],
+  ["2026-11", []],
+])("after October's work, a change from %s pushes %j", async (fromMonth, titles) => {
+  const { cafe, dana } = await aCafeWithShift(at("16:00"));
+  const phone = await aPushPhone(cafe.server, dana);
+
+  await ok(change(cafe, { fromMonth, daysPerWeek: 5 }));
+
+  expect((await phone.received()).map(({ title }) => title)).toEqual(titles);
 });

@@ -32,6 +32,7 @@ export function useNotifications(): void {
 function screenFor({ kind, shiftId }: NotificationData): string {
   if (shiftId && kind === "forgotten_exit") return `/shifts/${shiftId}/forgotten-exit`;
   if (shiftId) return `/shifts/${shiftId}`;
+  if (kind === "pay_rules_changed") return "/my-shifts";
   return kind === "request_made" ? "/approvals" : "/my-requests";
 }
 
