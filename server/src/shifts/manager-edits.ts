@@ -4,6 +4,7 @@ import { Refusal } from "@staff-clock/core/refusals";
 import { openShiftAt } from "@staff-clock/core/scan-effects";
 import { randomUUID } from "node:crypto";
 import { saveEdit } from "../changes/save-change.ts";
+import { findMember } from "../members/find-member.ts";
 import type { Locked } from "../members/under-lock.ts";
 import { supersede } from "../requests/request-writes.ts";
 import { findUnvoidedShift, mayOpen, passGate } from "./gate.ts";
@@ -46,6 +47,9 @@ export async function voidShift(
 }
 
 async function checkMayOpen(locked: Locked, shift: Shift): Promise<void> {
+  // Someone who was removed could never scan out.
+  const { status } = await findMember(locked.db, shift.memberId);
+  if (status === "removed") throw new Refusal("not_active", { field: "endAt" });
   if (!(await mayOpen(locked, shift))) throw new Refusal("cannot_stay_open", { field: "endAt" });
 }
 

@@ -139,3 +139,10 @@ test.each([
 
   expect((await cafe.approvals()).requests).toHaveLength(count);
 });
+
+test("someone who was removed cannot be clocked in", async () => {
+  const { manager, dana } = await aCafeWithShift(at("16:00"));
+  await ok(manager.remove(dana));
+
+  expect((await manager.add(dana, at("22:00"))).body.code).toBe("not_active");
+});
