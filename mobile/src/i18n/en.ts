@@ -153,6 +153,8 @@ export const en = {
     inviteAnother: "Invite someone else",
     inviteMessage:
       "Hi {{name, isolated}}, join {{workplace, isolated}} in the Staff Clock app. Sign in, choose “Join a workplace” and enter this code by {{until}}:\n{{code}}",
+    noPhone:
+      "Add someone with no phone here too. They need no code: you clock them in and out from Staff.",
   },
   onShift: {
     title: "On shift now",
@@ -160,6 +162,7 @@ export const en = {
     count_other: "{{count}} people are working",
     empty: "No one is on shift.",
     emptyHint: "People appear here the moment they scan the tag.",
+    forgotten: "Forgot to clock out?",
   },
   clock: {
     title: "Clock",
@@ -229,6 +232,7 @@ export const en = {
     unanswered: "Not answered yet",
     accepted: "Accepted {{when}}",
     disputed: "Disputed {{when}}",
+    overtaken: "The times have changed again since.",
   },
   report: {
     title: "Monthly report",
@@ -288,7 +292,7 @@ export const en = {
       clock_change: "The clocks changed during this shift; hours are elapsed time",
       start_by_hand: "Start entered by hand",
       end_by_hand: "End entered by hand",
-      disputed: "Disputed by the employee",
+      disputed: "A change to it was disputed",
       self_approved: "Changed or approved by the manager whose shift it is",
       held_scan: "From a held scan that a manager approved",
     },
@@ -310,7 +314,7 @@ export const en = {
         "Overtime starts after 7 hours on the eve of the rest day or a holiday, and when at least 2 hours fall between 22:00 and 06:00.",
       overtime:
         "Hours past the daily norm, or past 42 regular hours from Sunday to Saturday, are overtime: a work day's first 2 at 125%, the rest at 150%.",
-      rest: "Work in the 36 hours of weekly rest, or in a holiday, gains 50 points. The rest day is Saturday unless listed here; any other starts at 18:00 the evening before.",
+      rest: "Work in the 36 hours of weekly rest, or in a holiday, earns an extra 50% of the hourly wage. The rest day is Saturday unless listed here; any other starts at 18:00 the evening before.",
       holidays:
         "Shabbat and holidays enter 20 minutes before sunset at the workplace. A holiday ends at nightfall. Independence Day runs from 20:00 to 20:00.",
       month:
@@ -503,6 +507,7 @@ export const en = {
         "{{name, isolated}} will no longer be able to clock in or out. Their records stay, and an open shift stays open for you to close.",
       rehire: "{{name, isolated}} will be back on the staff, with all their records.",
     },
+    removed: "No longer on the staff",
   },
   deletion: {
     title: "Delete account",
@@ -562,6 +567,7 @@ export const en = {
     restUntil: "The rest then ends {{until}}",
     outsideRest: "It should cover all of Shabbat: hours outside it earn no premium.",
     changedBy: "{{name, isolated}} changed the pay rules",
+    appliesFrom: "Applies from {{month}}",
   },
   crash: {
     title: "Something went wrong",

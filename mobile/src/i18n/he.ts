@@ -151,6 +151,8 @@ export const he: HebrewTexts = {
     inviteAnother: "הזמנה נוספת",
     inviteMessage:
       "היי {{name, isolated}}, הוזמנת לצוות של {{workplace, isolated}} באפליקציית שעון נוכחות. מתחברים, בוחרים ״הצטרפות למקום עבודה״ ומזינים את הקוד עד {{until}}:\n{{code}}",
+    noPhone:
+      "מוסיפים כאן גם את מי שאין להם טלפון. הם לא צריכים קוד: רושמים להם כניסה ויציאה ממסך הצוות.",
   },
   onShift: {
     title: "עכשיו במשמרת",
@@ -159,6 +161,7 @@ export const he: HebrewTexts = {
     count_other: "{{count}} משמרות פתוחות",
     empty: "אין אף אחד במשמרת.",
     emptyHint: "כל כניסה מופיעה כאן מיד אחרי סריקת התג.",
+    forgotten: "היציאה נשכחה?",
   },
   clock: {
     title: "שעון",
@@ -227,6 +230,7 @@ export const he: HebrewTexts = {
     unanswered: "עוד אין תגובה",
     accepted: "אושר ב{{when}}",
     disputed: "ערעור מ{{when}}",
+    overtaken: "מאז השעות שונו שוב.",
   },
   report: {
     title: "דוח חודשי",
@@ -504,6 +508,7 @@ export const he: HebrewTexts = {
         "ל{{name, isolated}} לא תהיה עוד אפשרות לסרוק. הרישומים נשמרים, ומשמרת פתוחה תישאר פתוחה עד שתיסגר ידנית.",
       rehire: "הרישומים הקודמים של {{name, isolated}} נשארים, ושוב תהיה אפשרות לסרוק.",
     },
+    removed: "כבר לא בצוות",
   },
   deletion: {
     title: "מחיקת החשבון",
@@ -521,9 +526,9 @@ export const he: HebrewTexts = {
     regular: "רגילות 100%",
     overtime125: "נוספות 125%",
     overtime150: "נוספות 150%",
-    rest150: "שבת וחג 150%",
-    rest175: "שבת וחג 175%",
-    rest200: "שבת וחג 200%",
+    rest150: "מנוחה וחג 150%",
+    rest175: "מנוחה וחג 175%",
+    rest200: "מנוחה וחג 200%",
   },
   holidays: {
     rosh_hashana: "ראש השנה",
@@ -560,6 +565,7 @@ export const he: HebrewTexts = {
     restUntil: "המנוחה תסתיים ב{{until}}",
     outsideRest: "היא צריכה לכלול את כל השבת: שעות שמחוץ לה לא מזכות בתוספת.",
     changedBy: "כללי החישוב שונו על ידי {{name, isolated}}",
+    appliesFrom: "החל מ{{month}}",
   },
   crash: {
     title: "משהו השתבש",

@@ -7,7 +7,7 @@ import { usePullToRefresh } from "./screen.tsx";
 import { QueryState } from "./states.tsx";
 import { SPACE } from "./theme.ts";
 
-const USUAL_ROW_HEIGHT = 78;
+const USUAL_ROW_HEIGHT = 64;
 
 interface Props<Item> {
   query: UseQueryResult;

@@ -146,3 +146,24 @@ test("voiding a shift shows in its log", async () => {
 
   expect(await see("Maya voided the shift")).toBeOnTheScreen();
 });
+
+test("On shift now questions a shift that has been open for over 12 hours", async () => {
+  const { cafe, manager } = await aCafeWithShift();
+
+  await aPhone(cafe.server, manager);
+
+  expect(await see("Forgot to clock out?")).toBeOnTheScreen();
+});
+
+test("a shift added from last month's page starts in that month", async () => {
+  const { cafe, manager } = await aCafeWithShift(at("16:00"));
+  await aPhone(cafe.server, manager);
+  await openTab("Staff");
+  await press(/Dana/);
+  await press("Previous month");
+  await see("September 2026");
+
+  await press("Add shift");
+
+  expect(await see("Wed 30 Sep")).toBeOnTheScreen();
+});

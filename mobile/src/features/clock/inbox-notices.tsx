@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { KEPT_OFFLINE } from "../../api/record-cache.ts";
 import { useRead } from "../../api/use-api.ts";
 import { LinkBanner } from "../../ui/banner.tsx";
+import { UnansweredEditsLink } from "../corrections/unanswered-edit.tsx";
 import { useFormat, useMembership } from "../workplace/membership.ts";
 
 /** What awaits the employee. One line of each kind, so that the button stays in reach. */
@@ -14,19 +15,11 @@ export function InboxNotices(): ReactNode {
   const { data: inbox } = useRead(approvalsApi.getInbox, { id: useMembership().id }, KEPT_OFFLINE);
   if (!inbox) return null;
 
-  const [edit] = inbox.unansweredEdits;
   const [shift] = inbox.shiftsNeedingExit;
   const reply = inbox.replies.at(-1);
   return (
     <>
-      {edit && (
-        <LinkBanner
-          tone="attention"
-          icon="create"
-          title={t("inbox.edits", { count: inbox.unansweredEdits.length })}
-          href={`/shifts/${edit.shiftId}`}
-        />
-      )}
+      <UnansweredEditsLink edits={inbox.unansweredEdits} />
       {shift && (
         <LinkBanner
           tone="attention"

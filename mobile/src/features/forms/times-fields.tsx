@@ -1,10 +1,19 @@
+import { periodOfMonth } from "@staff-clock/core/calendar";
 import { MAX_SHIFT_MS } from "@staff-clock/core/shift-times";
-import { addMs, earlierOf, HOUR_MS, MINUTE_MS, minutesBetween } from "@staff-clock/core/time";
+import {
+  addMs,
+  DAY_MS,
+  earlierOf,
+  HOUR_MS,
+  MINUTE_MS,
+  minutesBetween,
+} from "@staff-clock/core/time";
 import type { ReactNode } from "react";
 import { useController, type Control, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../ui/banner.tsx";
 import { useNow } from "../../ui/use-now.ts";
+import { useShownMonth } from "../report/month-switcher.tsx";
 import { useFormat, useMembership } from "../workplace/membership.ts";
 import { endFollowing } from "./picked-time.ts";
 import { TimeField } from "./time-field.tsx";
@@ -26,6 +35,8 @@ export function TimesFields({ control, only, suggestedEnd, mayLeaveOpen }: Props
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const zone = useMembership().workplace.timezone;
+  // Opened from an earlier month, an empty form starts in that month.
+  const lastNoon = addMs(periodOfMonth(useShownMonth(), zone).until, -DAY_MS / 2);
   const start = useController({ control, name: "startAt", rules: { deps: "endAt" } });
   const end = useController({ control, name: "endAt" });
   const [startAt, endAt] = [start.field.value, end.field.value];
@@ -47,7 +58,7 @@ export function TimesFields({ control, only, suggestedEnd, mayLeaveOpen }: Props
         <TimeField
           label={t("shifts.start")}
           value={startAt}
-          suggestion={endAt ? beforeEnd(USUAL_SHIFT_MS) : now}
+          suggestion={endAt ? beforeEnd(USUAL_SHIFT_MS) : earlierOf(lastNoon, now)}
           bounds={only ? { min: beforeEnd(MAX_SHIFT_MS), max: beforeEnd(0) } : { max: now }}
           error={startError?.message}
           onChange={changeStart}

@@ -1,4 +1,6 @@
 import { shiftsApi, type Shift } from "@staff-clock/core/api/shifts";
+import { isDoubtful } from "@staff-clock/core/scan-table";
+import { MINUTE_MS } from "@staff-clock/core/time";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,9 +8,11 @@ import { useRead } from "../../api/use-api.ts";
 import { Avatar } from "../../ui/avatar.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
 import { List } from "../../ui/list.tsx";
+import { Pill } from "../../ui/pill.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { EmptyState } from "../../ui/states.tsx";
 import { Text } from "../../ui/text.tsx";
+import { useNow } from "../../ui/use-now.ts";
 import { ElapsedMinutes, useStartLabel } from "../shifts/elapsed.tsx";
 import { LeftAreaPill } from "../shifts/left-area-pill.tsx";
 import { useMembership } from "../workplace/membership.ts";
@@ -52,12 +56,15 @@ function OpenShiftRow({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const start = useStartLabel(shift.startAt);
+  const doubt = isDoubtful(shift, useNow(MINUTE_MS)) && (
+    <Pill tone="attention" label={t("onShift.forgotten")} />
+  );
   return (
     <ListRow
       leading={<Avatar name={shift.displayName} />}
       title={shift.displayName}
       detail={t("shifts.since", { start })}
-      pills={shift.leftAreaAt && <LeftAreaPill at={shift.leftAreaAt} />}
+      pills={shift.leftAreaAt ? <LeftAreaPill at={shift.leftAreaAt} /> : doubt}
       trailing={<ElapsedMinutes since={shift.startAt} />}
       onPress={() => router.navigate(`/shifts/${shift.id}`)}
     />

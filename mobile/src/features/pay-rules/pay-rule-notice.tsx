@@ -10,8 +10,12 @@ import { useFormat } from "../workplace/membership.ts";
 export function PayRuleNotice({ change }: { change: PayRuleChange }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { authorName: name, createdAt, settings } = change;
-  const lines = [format.dayAndTime(createdAt), ...describeSettings(settings, t, format)];
+  const { authorName: name, createdAt, fromMonth, settings } = change;
+  const lines = [
+    format.dayAndTime(createdAt),
+    ...describeSettings(settings, t, format),
+    t("payRules.appliesFrom", { month: format.month(fromMonth) }),
+  ];
   return (
     <Banner
       tone="neutral"

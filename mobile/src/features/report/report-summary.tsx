@@ -1,4 +1,4 @@
-import type { Report } from "@staff-clock/core/api/reports";
+import type { Report, Warning } from "@staff-clock/core/api/reports";
 import { formatHours } from "@staff-clock/core/time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,17 +8,23 @@ import { Card, Row } from "../../ui/layout.tsx";
 import { useFormat, useThisMonth } from "../workplace/membership.ts";
 import { RateTotals } from "./rate-totals.tsx";
 
+const ON_COUNTED_SHIFTS: Warning["kind"][] = ["pending_correction", "open_dispute"];
+
 interface Props {
   report: Report;
 }
 
-export function Readiness({ report: { month, warnings } }: Props): ReactNode {
+export function Readiness({ report: { month, warnings, changesSinceExport } }: Props): ReactNode {
   const { t } = useTranslation();
   const isOver = month < useThisMonth();
   if (warnings.length > 0) {
     const title = t("report.warnings", { count: warnings.length });
-    return <Banner tone="attention" icon="warning" title={title} detail={t("report.notCounted")} />;
+    const isAllCounted = warnings.every(({ kind }) => ON_COUNTED_SHIFTS.includes(kind));
+    const detail = isAllCounted ? undefined : t("report.notCounted");
+    return <Banner tone="attention" icon="warning" title={title} detail={detail} />;
   }
+  // The next banner asks for a new file, and "ready" would seem to contradict it.
+  if (changesSinceExport.length > 0) return null;
   if (isOver) return <Banner tone="accent" icon="checkmark-circle" title={t("report.ready")} />;
   return <Banner tone="neutral" icon="time" title={t("report.notOver")} />;
 }

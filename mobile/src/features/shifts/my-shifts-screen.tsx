@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../ui/button.tsx";
 import { Row } from "../../ui/layout.tsx";
 import { Screen } from "../../ui/screen.tsx";
+import { useShownMonth } from "../report/month-switcher.tsx";
 import { useMembership } from "../workplace/membership.ts";
 import { MemberMonth } from "./member-month.tsx";
 
@@ -25,6 +26,7 @@ export function MyShiftsScreen(): ReactNode {
 function RequestButtons(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const month = useShownMonth();
   const isActive = useMembership().status === "active";
   return (
     <Row gap="s">
@@ -34,7 +36,7 @@ function RequestButtons(): ReactNode {
           look="secondary"
           icon="add"
           label={t("requests.kind.missing_shift")}
-          onPress={() => router.navigate("/missing-shift")}
+          onPress={() => router.navigate(`/missing-shift?month=${month}`)}
         />
       )}
       <Button

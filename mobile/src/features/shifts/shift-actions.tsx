@@ -6,21 +6,16 @@ import { Problem } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Row } from "../../ui/layout.tsx";
 import { DisputeCard, RequestCard } from "../approvals/approval-cards.tsx";
-import { UnansweredEdit } from "../corrections/unanswered-edit.tsx";
 import { isManager, useMembership } from "../workplace/membership.ts";
+import { NewsForOwner } from "./news-for-owner.tsx";
 
 /** What the viewer can do about this shift, with whatever awaits them first. */
 export function ShiftActions({ shift }: { shift: ShiftDetail }): ReactNode {
   const me = useMembership();
-  const unanswered = shift.changes.filter(
-    (change) => change.awaitsAnswer && change.memberId === me.id,
-  );
   const mayRequest = me.status === "active" && shift.status !== "voided";
   return (
     <>
-      {unanswered.map((change) => (
-        <UnansweredEdit key={change.id} change={change} />
-      ))}
+      {shift.memberId === me.id && <NewsForOwner shift={shift} />}
       {isManager(me) ? (
         <ManagerActions shift={shift} />
       ) : (

@@ -94,7 +94,7 @@ function ChangeStep({ change }: { change: Change }): ReactNode {
   return (
     <TimelineStep icon={ACTION_ICONS[change.action]} tone="neutral" title={title} when={when}>
       <ChangeSummary change={change} />
-      <Row>{change.awaitsAnswer && <Pill tone="attention" label={t("log.unanswered")} />}</Row>
+      <Row>{change.awaitsAnswer && <Pill tone="neutral" label={t("log.unanswered")} />}</Row>
     </TimelineStep>
   );
 }

@@ -58,6 +58,7 @@ function NameForm({ onInvited }: { onInvited: (member: StaffMember) => void }): 
       <Text variant="caption">{t("staff.nameHint")}</Text>
       <Problem error={form.problem} />
       <Button label={t("staff.createCode")} busy={form.busy} onPress={form.submit} />
+      <Text variant="caption">{t("staff.noPhone")}</Text>
     </Scroll>
   );
 }

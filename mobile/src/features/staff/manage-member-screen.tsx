@@ -1,4 +1,5 @@
 import { membersApi, type StaffMember } from "@staff-clock/core/api/members";
+import { payRulesApi } from "@staff-clock/core/api/pay-rules";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ import { Screen, Scroll, useGoBack } from "../../ui/screen.tsx";
 import { QueryState } from "../../ui/states.tsx";
 import { TextField } from "../../ui/text-field.tsx";
 import { useForm } from "../../ui/use-form.ts";
+import { useFormat, useThisMonth } from "../workplace/membership.ts";
 import { InviteCard } from "./invite-card.tsx";
 import { MemberActions } from "./member-actions.tsx";
 
@@ -21,6 +23,8 @@ export function ManageMemberScreen(): ReactNode {
   const router = useRouter();
   const query = useRead(membersApi.get, { id });
   const member = query.data;
+  const rules = useRead(payRulesApi.getForMember, { id, month: useThisMonth() }).data;
+  const { weekday } = useFormat();
   return (
     <Screen title={t("people.manage")} subtitle={member?.displayName}>
       <Scroll>
@@ -32,6 +36,7 @@ export function ManageMemberScreen(): ReactNode {
             <ListRow
               leading={<IconBadge name="bed-outline" />}
               title={t("payRules.restDay")}
+              detail={rules && weekday(rules.restDay)}
               onPress={() => router.navigate(`/members/${id}/rest-day`)}
             />
 
