@@ -48,8 +48,9 @@ export const UNKNOWN_TAG = { outcome: "refused", code: "tag_unknown" } as const;
 export function decideScan(scan: TimedScan, facts: ScanFacts, now: Date): ScanDecision {
   if (facts.memberRemoved || !facts.tagActive) {
     const code = facts.memberRemoved ? "member_removed" : "tag_switched_off";
-    // A late scan may have been made while it was still allowed.
-    return isLate(scan.scannedAt, now) ? held(code) : { outcome: "refused", code };
+    // A scan that waited may have been made while it was still allowed.
+    const hasWaited = scan.clockMoved || isLate(scan.scannedAt, now);
+    return hasWaited ? held(code) : { outcome: "refused", code };
   }
   // Before the debounce, which must not judge by a time that may be wrong.
   if (scan.clockMoved) return held("clock_moved");

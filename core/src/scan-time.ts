@@ -31,7 +31,8 @@ export function timeScan({ deviceTime, sentAt, serverAheadMs }: PhoneTimes, now:
   const sentBeforeMade = serverAheadMs !== undefined && ageMs < -LATE_AFTER_MS;
   const clockMoved = disagree || sentBeforeMade;
 
-  const scannedAt = between1970And(now, clockMoved ? asShownOnPhone : byAge);
+  const likeliest = clockMoved && asShownOnPhone <= now ? asShownOnPhone : byAge;
+  const scannedAt = between1970And(now, likeliest);
   return { scannedAt, clockMoved, late: isLate(scannedAt, now) };
 }
 

@@ -1,5 +1,6 @@
 import { HOUR_MS } from "@staff-clock/core/time";
 import { at, iso } from "../../support/clock.ts";
+import { ok } from "../../support/server.ts";
 import { anOfflineScanIn, aSplitShift, danasPhone } from "./danas-phone.ts";
 
 test("a phone an hour slow gains and loses nothing", async () => {
@@ -58,4 +59,31 @@ test("a scan made while the clock was briefly set ahead is held", async () => {
   await phone.reconnectAt(at("17:00"));
 
   expect(await stored()).toMatchObject([{ kind: "held_scan", cause: "clock_moved" }]);
+});
+
+/** The phone's clock jumps two days ahead with no connection, and then Dana scans in at 09:00. */
+async function aScanAfterAnUnseenJump() {
+  const made = await danasPhone();
+  made.world.setOnline(false);
+  made.world.clockOffMs = 48 * HOUR_MS;
+  await made.phone.scanAt(at("09:00"), "in");
+  return made;
+}
+
+test("a scan whose shown time is still to come is held at the time that its age gives", async () => {
+  const { cafe, phone } = await aScanAfterAnUnseenJump();
+
+  await phone.reconnectAt(at("11:00"));
+
+  expect((await cafe.approvals()).requests).toMatchObject([{ proposedStart: iso("09:00") }]);
+});
+
+test("a scan of unknown age on a tag since switched off is held, and not refused", async () => {
+  const { cafe, phone, world, stored } = await aScanAfterAnUnseenJump();
+  world.clockOffMs = 0;
+  await ok(cafe.manager.patch(`/tags/${cafe.tag.id}`, { active: false }));
+
+  await phone.reconnectAt(at("11:00"));
+
+  expect(await stored()).toMatchObject([{ kind: "held_scan", cause: "tag_switched_off" }]);
 });
