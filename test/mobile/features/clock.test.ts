@@ -18,7 +18,7 @@ test("clocking in and out feel different", async () => {
   const { cafe, phone } = await anEmployeeAtTheClock();
 
   await phone.scan(cafe.tag);
-  await see("On shift since 08:00");
+  await see("Clocked in at 08:00");
   await phone.takeOutAt(at("16:00"));
   await phone.scan(cafe.tag);
   await see("Clocked out at 16:00");
